@@ -1,0 +1,26 @@
+const MEGABYTE = 1024 * 1024;
+
+export const LIMITS = {
+  age: { min: 18, max: 99 },
+  password: { min: 8, max: 128 },
+  codeDigits: 6,
+  codeMinutes: 10,
+  displayName: { min: 2, max: 30 },
+  genderLabel: 30,
+  bio: 500,
+  interests: 10,
+  photos: 6,
+  photoBytes: 25 * MEGABYTE,
+  videoBytes: 50 * MEGABYTE,
+  shrinkVideoAboveBytes: 25 * MEGABYTE,
+  introSeconds: { min: 15, max: 30 },
+  caption: 200,
+  distanceKm: { min: 1, max: 300 },
+  dailyLikes: 25,
+  deckPage: 20,
+  message: 1000,
+  placeLabel: 100,
+  ratingReminderHours: 12,
+  ratingEditDays: 7,
+  reportNote: 500,
+} as const;
