@@ -1,0 +1,127 @@
+import { MAX_HOLD_SEC, type Clip, type IntroPlan } from './clip';
+import { needsColourTable } from './colour-table';
+
+/** Relative to the folder that ffmpeg runs in, so that no path needs escaping inside a filter. */
+export const FILES = { colourTable: 'colour.cube', intro: 'intro.mp4' };
+
+const MAX_DECODED_PIXELS = 4096 * 2560;
+const TARGET_LUFS = -16;
+/** More than this would only turn a quiet room into hiss. */
+const MAX_GAIN_DB = 30;
+const MONO = 'aformat=sample_fmts=fltp:channel_layouts=mono:sample_rates=44100|48000';
+
+const MATRICES: Record<string, string | undefined> = {
+  bt709: 'bt709',
+  bt470bg: 'bt601',
+  smpte170m: 'bt601',
+  bt2020nc: 'bt2020',
+  bt2020c: 'bt2020',
+};
+
+const options = (values: Record<string, string | number>) =>
+  Object.entries(values).flatMap(([name, value]) => [`-${name}`, String(value)]);
+
+/** Without these limits, a playlist dressed as a video could make ffmpeg read other files or addresses. */
+const confinedInput = (file: string) =>
+  options({
+    protocol_whitelist: 'file',
+    format_whitelist: 'mov,matroska',
+    max_pixels: MAX_DECODED_PIXELS,
+    i: `file:${file}`,
+  });
+
+const cutInput = (file: string, { startSec, durationSec }: IntroPlan) => [
+  ...['-nostdin', '-hide_banner', '-nostats'],
+  ...options({ ...(startSec > 0 && { ss: startSec.toFixed(3) }), t: durationSec.toFixed(3) }),
+  ...confinedInput(file),
+];
+
+export function probeArguments(file: string, depth: 'headers' | 'packets'): string[] {
+  const packets = depth === 'packets' ? ':packet=stream_index,pts_time,duration_time,flags' : '';
+  return [
+    '-show_streams',
+    ...options({ v: 'error', of: 'json=compact=1', show_entries: `format=start_time${packets}` }),
+    ...confinedInput(file),
+  ];
+}
+
+export function loudnessArguments(file: string, audioStream: number, plan: IntroPlan): string[] {
+  return [
+    ...cutInput(file, plan),
+    ...options({ map: `0:${audioStream}`, af: `${MONO},ebur128=framelog=verbose`, f: 'null' }),
+    '-',
+  ];
+}
+
+/** The rate is set before scaling and the colour changed after it, so each step has the least to do. */
+function pictureFilters({ colour, ...source }: Clip, { width, height, frameRate }: IntroPlan): string {
+  // What players assume for a file that declares no matrix.
+  const assumedMatrix = Math.min(source.width, source.height) >= 720 ? 'bt709' : 'bt601';
+  const from = `in_range=${colour.range === 'pc' ? 'pc' : 'tv'}:in_color_matrix=${MATRICES[colour.matrix ?? ''] ?? assumedMatrix}`;
+  const to = 'out_range=tv:out_color_matrix=bt709';
+  const resize = `scale=${width}:${height}:flags=bicubic:${from}`;
+  return [
+    `fps=${frameRate}:start_time=0`,
+    needsColourTable(colour)
+      ? `${resize},format=gbrp10le,lut3d=${FILES.colourTable},scale=${to}`
+      : `${resize}:${to}`,
+    'format=yuv420p,setsar=1,sidedata=delete',
+    'setparams=range=tv:colorspace=bt709:color_primaries=bt709:color_trc=bt709',
+    `tpad=stop_mode=clone:stop_duration=${MAX_HOLD_SEC}`,
+  ].join(',');
+}
+
+function soundOptions(audioStream: number, loudnessLufs: number): string[] {
+  const gainDb = Math.min(TARGET_LUFS - loudnessLufs, MAX_GAIN_DB);
+  return options({
+    map: `0:${audioStream}`,
+    af: `aresample=async=1:first_pts=0,${MONO},volume=${gainDb.toFixed(1)}dB,alimiter=limit=0.84:level=0`,
+    'c:a': 'aac',
+    aac_coder: 'fast',
+    'b:a': '64k',
+  });
+}
+
+/** Writes the intro, and prints its frames at 0 s and 1 s as raw RGB for the poster. */
+export function transcodeArguments(
+  file: string,
+  clip: Clip,
+  plan: IntroPlan,
+  loudnessLufs: number | null,
+): string[] {
+  const stills = `trim=end_frame=${plan.frameRate + 1},framestep=${plan.frameRate},scale=in_color_matrix=bt709:flags=accurate_rnd+full_chroma_int,format=rgb24`;
+  return [
+    ...options({ v: 'error', progress: 'pipe:2', filter_complex_threads: 1, threads: 2 }),
+    ...cutInput(file, plan),
+    ...options({
+      filter_complex: `[0:${clip.videoStream}]${pictureFilters(clip, plan)},split[intro][copy];[copy]${stills}[stills]`,
+    }),
+    ...options({
+      map: '[intro]',
+      'c:v': 'libx264',
+      threads: 2,
+      preset: 'veryfast',
+      crf: 22,
+      'rc-lookahead': 30,
+      // With the sound, even a 15 s clip that drains the whole buffer stays under 1.4 Mbit/s.
+      maxrate: '1200k',
+      bufsize: '1800k',
+      // Drops the SEI units, where encoders keep their notes.
+      'bsf:v': 'filter_units=remove_types=6',
+    }),
+    ...(clip.audioStream === null || loudnessLufs === null
+      ? []
+      : soundOptions(clip.audioStream, loudnessLufs)),
+    ...options({
+      t: plan.durationSec.toFixed(3),
+      map_metadata: -1,
+      map_chapters: -1,
+      fflags: '+bitexact',
+      flags: '+bitexact',
+      movflags: '+faststart',
+    }),
+    FILES.intro,
+    ...options({ map: '[stills]', 'frames:v': 2, f: 'rawvideo' }),
+    'pipe:1',
+  ];
+}
