@@ -8,6 +8,8 @@ export default defineConfig({
     testTimeout: 60_000,
     hookTimeout: 120_000,
     maxWorkers: 3,
+    // The server forks TypeScript children, which inherit these arguments.
+    execArgv: ['--import', 'tsx'],
     expect: { poll: { timeout: 15_000, interval: 25 } },
   },
 });

@@ -1,0 +1,5 @@
+import type { Feature } from '../../platform/feature';
+
+export { likesLeft } from './like-quota';
+
+export const discovery: Feature = {};

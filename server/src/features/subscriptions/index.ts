@@ -1,0 +1,5 @@
+import type { Feature } from '../../platform/feature';
+
+export { subscriptionOf } from './entitlement';
+
+export const subscriptions: Feature = {};

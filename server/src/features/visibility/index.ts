@@ -1,0 +1,1 @@
+export { inTouch, lockPair, notAvailable, requireVisible, visibleTo } from './rule';

@@ -1,0 +1,50 @@
+import { type Expression, sql } from 'kysely';
+import { lockUntilCommit } from '../../db/locks';
+import type { Context } from '../../platform/context';
+import { Refusal } from '../../platform/errors';
+
+/** An id, or a column that holds one. */
+type Member = string | Expression<string | null>;
+
+/** The other is neither suspended nor deleted, and neither of the two has blocked the other. */
+export const inTouch = (viewer: Member, other: Member) => sql<boolean>`(
+  exists (select from users seen where seen.id = ${other} and seen.status in ('active', 'paused'))
+  and not exists (select from blocks mine where mine.blocker_id = ${viewer} and mine.blocked_id = ${other})
+  and not exists (select from blocks theirs where theirs.blocked_id = ${viewer} and theirs.blocker_id = ${other})
+)`;
+
+/**
+ * The one rule for who may see whose profile and media. Matches see each other even while paused or not
+ * live. An unmatch hides the pair from each other, or it could be told apart from a block.
+ */
+export const visibleTo = (viewer: Member, other: Member) => sql<boolean>`(
+  ${inTouch(viewer, other)} and (
+    ${viewer}::uuid = ${other}::uuid or
+    case (
+      select pair.status from matches pair
+      where pair.user_a = least(${viewer}::uuid, ${other}::uuid)
+        and pair.user_b = greatest(${viewer}::uuid, ${other}::uuid)
+    )
+      when 'active' then true
+      when 'unmatched' then false
+      else (
+        select shown.is_live and owner.status = 'active'
+        from profiles shown join users owner on owner.id = shown.user_id
+        where shown.user_id = ${other}
+      )
+    end
+  )
+)`;
+
+export const notAvailable = () => new Refusal('not_found', 'This profile isn’t available any more.');
+
+export async function requireVisible({ db }: Context, viewerId: string, otherId: string): Promise<void> {
+  const { visible } = await db
+    .selectNoFrom(visibleTo(viewerId, otherId).as('visible'))
+    .executeTakeFirstOrThrow();
+  if (!visible) throw notAvailable();
+}
+
+/** The first statement of any transaction that changes what stands between two members. */
+export const lockPair = (tx: Context, oneId: string, otherId: string): Promise<void> =>
+  lockUntilCommit(tx.db, `pair ${[oneId, otherId].sort().join(' ')}`);

@@ -1,0 +1,103 @@
+import { connect } from './db/connection';
+import { exclusively } from './db/locks';
+import { migrate } from './db/migrate';
+import { accounts, createAuthenticator } from './features/accounts';
+import { chat } from './features/chat';
+import { dates } from './features/dates';
+import { discovery } from './features/discovery';
+import { geo } from './features/geo';
+import { matches } from './features/matches';
+import { me } from './features/me';
+import { media } from './features/media';
+import { notices } from './features/notices';
+import { profiles } from './features/profiles';
+import { subscriptions } from './features/subscriptions';
+import { views } from './features/views';
+import { startBus } from './platform/bus';
+import { runChores, scheduleChores } from './platform/chores';
+import type { Context } from './platform/context';
+import { createHttp } from './platform/http';
+import { createJobs } from './platform/jobs';
+import type { Adapters } from './platform/ports';
+import { createRateLimits } from './platform/rate-limits';
+import { createRouter } from './platform/router';
+import { serviceRoutes } from './platform/service-routes';
+import type { Settings } from './platform/settings';
+
+const FEATURES = [
+  accounts,
+  me,
+  geo,
+  profiles,
+  media,
+  discovery,
+  matches,
+  chat,
+  dates,
+  subscriptions,
+  views,
+  notices,
+];
+const WORKERS = FEATURES.flatMap((feature) => feature.workers ?? []);
+const CHORES = FEATURES.flatMap((feature) => feature.chores ?? []);
+
+export interface RunningServer {
+  ctx: Context;
+  /** Does now what would otherwise wait for the next minute's round. */
+  runChores(): Promise<void>;
+  /** Drains requests, sockets and jobs. */
+  stop(): Promise<void>;
+}
+
+export async function startServer(settings: Settings, adapters: Adapters): Promise<RunningServer> {
+  const { log } = adapters;
+  const stops: (() => Promise<unknown>)[] = [];
+  async function stop() {
+    for (const stopPart of stops.splice(0).reverse()) await stopPart();
+  }
+
+  try {
+    const { pool, db } = connect(settings.DATABASE_URL, (err) =>
+      log.warn({ err }, 'database connection lost'),
+    );
+    stops.push(() => pool.end());
+    const bus = await startBus(settings.DATABASE_URL, log);
+    stops.push(() => bus.stop());
+    const jobs = createJobs(pool, bus, log);
+    stops.push(() => jobs.stop());
+    const ctx: Context = {
+      ...adapters,
+      settings,
+      db,
+      pool,
+      jobs,
+      limits: createRateLimits(pool, settings),
+      signal: bus.send,
+    };
+
+    await exclusively(db, 'start', async () => {
+      await migrate(db);
+      await jobs.install(WORKERS.map(({ queue }) => queue));
+      for (const feature of FEATURES) await feature.prepare?.(ctx);
+    });
+
+    if (settings.ROLE !== 'api') {
+      for (const { queue, handle } of WORKERS) jobs.work(queue, (job) => handle(ctx, job));
+      stops.push(scheduleChores(ctx, CHORES));
+    }
+
+    // A worker listens too, for its health check alone.
+    const http = await createHttp(ctx);
+    stops.push(() => http.close());
+    const authenticate = createAuthenticator(ctx);
+    const api = { ctx, http, bus, authenticate, route: createRouter(http, authenticate) };
+    serviceRoutes(api);
+    if (settings.ROLE !== 'worker') for (const feature of FEATURES) await feature.routes?.(api);
+    await http.listen({ host: settings.HOST, port: settings.PORT });
+
+    return { ctx, runChores: () => runChores(ctx, CHORES), stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}

@@ -1,0 +1,52 @@
+import { expect, test } from 'vitest';
+import { readSettings } from '../../../server/src/platform/settings';
+import { serverForFile } from '../../support/server-for-file';
+
+const server = await serverForFile();
+
+test('every missing or bad setting is named at once', () => {
+  const names = [
+    'DATABASE_URL',
+    'PORT',
+    'PUBLIC_URL',
+    'APP_SECRET',
+    'SMTP_URL',
+    'MAIL_FROM',
+    'SUPPORT_EMAIL',
+    'ROLE',
+    'MEDIA_DIR or MEDIA_S3_URL',
+  ];
+  expect(() => readSettings({ PORT: 'eighty', APP_SECRET: 'short', ROLE: 'boss' })).toThrow(
+    new RegExp(names.join(': .*\\n  ')),
+  );
+});
+
+test.each([
+  ['{"email":', 'application/json', 422],
+  ['', 'application/json', 422],
+  ['[]', 'application/json', 422],
+  ['<a/>', 'text/xml', 422],
+  [JSON.stringify({ email: 'a'.repeat(70_000) }), 'application/json', 413],
+])('an unreadable body gets a clear error (%#)', async (body, type, status) => {
+  const response = await fetch(`${server.url}/auth/login`, {
+    method: 'POST',
+    headers: { 'content-type': type },
+    body,
+  });
+  expect(response.status).toBe(status);
+  expect(await response.json()).toEqual({ error: { code: expect.any(String), message: expect.any(String) } });
+});
+
+test('a request is logged under the id that its reply carries', async () => {
+  const reqId = (await fetch(`${server.url}/health`)).headers.get('x-request-id');
+  await expect
+    .poll(() => server.logLines.map((line) => JSON.parse(line)))
+    .toContainEqual(expect.objectContaining({ reqId, route: '/health', status: 200 }));
+});
+
+test('the OpenAPI document describes requests and replies', async () => {
+  const { paths } = await server.client().openApi();
+  const { requestBody, responses } = paths['/auth/signup'].post;
+  expect(requestBody.content['application/json'].schema.required).toEqual(['email', 'password', 'dob']);
+  expect(responses[200].content['application/json'].schema.properties).toHaveProperty('accessToken');
+});

@@ -1,0 +1,44 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { buffer } from 'node:stream/consumers';
+import PostalMime from 'postal-mime';
+import { SMTPServer } from 'smtp-server';
+
+/** A real SMTP server on loopback that keeps what it receives. */
+export async function startMailbox() {
+  const received: { to: string; subject: string; text: string }[] = [];
+  let down = false;
+  const smtp = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    onConnect: (_session, done) => done(down ? new Error('Down for maintenance') : null),
+    onData(stream, session, done) {
+      buffer(stream)
+        .then((raw) => PostalMime.parse(raw))
+        .then(({ subject = '', text = '' }) => {
+          received.push(...session.envelope.rcptTo.map(({ address }) => ({ to: address, subject, text })));
+          done();
+        }, done);
+    },
+  });
+  // A sender that is killed mid-message resets its connection.
+  smtp.on('error', () => undefined);
+  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+
+  const mailFor = (address: string) => received.filter(({ to }) => to === address);
+  return {
+    url: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
+    mailFor,
+    latestCode(address: string): string {
+      const code = /\d{6}/.exec(mailFor(address).at(-1)?.subject ?? '')?.[0];
+      if (!code) throw new Error(`No code was mailed to ${address}`);
+      return code;
+    },
+    setDown(isDown: boolean) {
+      down = isDown;
+    },
+    stop: () => new Promise<void>((resolve) => smtp.close(resolve)),
+  };
+}
