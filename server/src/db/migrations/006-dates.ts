@@ -2,12 +2,28 @@ export default `
 create table date_events (
   id uuid primary key default gen_random_uuid(),
   match_id uuid not null references matches on delete cascade,
+  -- The match's two members, so that listing someone's dates need not visit all their matches.
   created_by uuid not null,
+  created_for uuid not null,
   scheduled_at timestamptz not null,
   place_label text,
-  created_at timestamptz not null
+  created_at timestamptz not null,
+  reminded boolean not null default false,
+  -- Never cleared, or a later change of answer would show.
+  mutual boolean not null default false
 );
-create index on date_events (match_id);
+create index on date_events (match_id, scheduled_at);
+create index on date_events (created_by, scheduled_at, id);
+create index on date_events (created_for, scheduled_at, id);
+create index on date_events (scheduled_at) where not reminded;
+
+-- Each date twice, once as each of its members sees it.
+create view date_sides as
+  select id, match_id, created_by as user_id, created_for as other_id, scheduled_at, place_label, created_at, mutual
+  from date_events
+  union all
+  select id, match_id, created_for, created_by, scheduled_at, place_label, created_at, mutual
+  from date_events;
 
 create table date_ratings (
   id uuid primary key default gen_random_uuid(),

@@ -1,0 +1,66 @@
+import { type Expression, sql } from 'kysely';
+import { type Context, inTransaction } from '../../platform/context';
+import { forgetNoticesAbout, forgetNoticesBetween } from '../notices';
+import { lockPair } from '../visibility';
+import { matchGone } from './active-matches';
+import { involves, lockMember, toPair } from './members';
+
+/**
+ * Every ending goes through here, so that the other person cannot tell them apart. A suspended match has
+ * already ended as far as they know, so ending it for good changes nothing that they can see.
+ */
+async function endMatches(
+  { db, clock, signal }: Context,
+  which: Expression<boolean>,
+  status: 'unmatched' | 'blocked' | 'suspended',
+): Promise<void> {
+  const open = await db
+    .selectFrom('matches')
+    .select(['id', 'userA', 'userB', 'endedAt'])
+    .where(which)
+    .where('status', 'in', ['active', 'suspended'])
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  await db
+    .updateTable('matches')
+    .set({ status, endedAt: sql`coalesce(ended_at, ${clock.now()})` })
+    .where(sql<boolean>`id = any(${open.map(({ id }) => id)})`)
+    .execute();
+  for (const { id, userA, userB, endedAt } of open) {
+    if (!endedAt) signal({ type: 'event', to: [userA, userB], event: { type: 'match.ended', matchId: id } });
+  }
+}
+
+/** Safe to repeat. */
+export async function unmatch(ctx: Context, userId: string, matchId: string): Promise<void> {
+  const match = await ctx.db
+    .selectFrom('matchSides')
+    .select('otherId')
+    .where('id', '=', matchId)
+    .where('userId', '=', userId)
+    .executeTakeFirstOrThrow(matchGone);
+  await inTransaction(ctx, async (tx) => {
+    await lockPair(tx, userId, match.otherId);
+    await endMatches(tx, sql`id = ${matchId}`, 'unmatched');
+    await forgetNoticesBetween(tx, [userId, match.otherId], { keepRatings: true });
+  });
+}
+
+/** Also clears the notices between two who never matched. The caller holds the pair's lock. */
+export async function endMatchForBlock(tx: Context, oneId: string, otherId: string): Promise<void> {
+  const { userA, userB } = toPair(oneId, otherId);
+  await endMatches(tx, sql`user_a = ${userA} and user_b = ${userB}`, 'blocked');
+  await forgetNoticesBetween(tx, [oneId, otherId], { keepRatings: false });
+}
+
+export async function endAllMatches(tx: Context, userId: string): Promise<void> {
+  await lockMember(tx, userId);
+  await endMatches(tx, involves(userId), 'unmatched');
+  await forgetNoticesAbout(tx, userId);
+}
+
+export async function suspendMatches(tx: Context, userId: string): Promise<void> {
+  await lockMember(tx, userId);
+  await endMatches(tx, involves(userId), 'suspended');
+}
