@@ -3,8 +3,6 @@ import { copyFile, mkdir, open, readdir, rename, rm, stat } from 'node:fs/promis
 import { dirname, join } from 'node:path';
 import type { MediaStore } from '../platform/media-ports';
 
-const SHARD_LENGTH = 2;
-
 function nullIfMissing(error: unknown): null {
   if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
   throw error;
@@ -16,41 +14,37 @@ async function flush(path: string): Promise<void> {
 }
 
 export function diskStore(root: string): MediaStore {
-  const pathOf = (key: string) => join(root, key.slice(0, SHARD_LENGTH), key);
-  const statOf = (key: string) => stat(pathOf(key)).catch(nullIfMissing);
+  const pathOf = (key: string) => join(root, key.slice(0, 2), key);
+  const incoming = join(root, 'incoming');
+
+  /** Also clears what a process that died while saving this key left behind. */
+  async function removePartials(key: string): Promise<void> {
+    const names = (await readdir(incoming).catch(nullIfMissing)) ?? [];
+    for (const name of names) if (name.startsWith(`${key}~`)) await rm(join(incoming, name), { force: true });
+  }
 
   return {
     async save(key, file) {
       const path = pathOf(key);
-      const partial = `${path}.${randomUUID()}.partial`;
-      await mkdir(dirname(path), { recursive: true });
+      const partial = join(incoming, `${key}~${randomUUID()}`);
+      for (const folder of [incoming, dirname(path)]) await mkdir(folder, { recursive: true });
       try {
         await copyFile(file, partial);
         await flush(partial);
         await rename(partial, path);
         await flush(dirname(path));
       } finally {
-        await rm(partial, { force: true });
+        await removePartials(key);
       }
     },
 
-    sizeOf: async (key) => (await statOf(key))?.size ?? null,
+    sizeOf: (key) => stat(pathOf(key)).then(({ size }) => size, nullIfMissing),
 
-    async read(key, range) {
-      const handle = await open(pathOf(key)).catch(nullIfMissing);
-      return handle?.createReadStream(range) ?? null;
-    },
+    read: (key, range) => open(pathOf(key)).then((handle) => handle.createReadStream(range), nullIfMissing),
 
-    remove: (key) => rm(pathOf(key), { force: true }),
-
-    async *list() {
-      for (const shard of (await readdir(root, { withFileTypes: true }).catch(nullIfMissing)) ?? []) {
-        if (!shard.isDirectory() || shard.name.length !== SHARD_LENGTH) continue;
-        for (const key of await readdir(join(root, shard.name))) {
-          const stats = await statOf(key);
-          if (stats?.isFile()) yield { key, savedAt: stats.mtime };
-        }
-      }
+    async remove(key) {
+      await rm(pathOf(key), { force: true });
+      await removePartials(key);
     },
   };
 }

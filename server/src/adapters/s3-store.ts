@@ -1,8 +1,11 @@
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
-import { paginateListObjectsV2, S3, S3ServiceException } from '@aws-sdk/client-s3';
+import { S3, S3ServiceException } from '@aws-sdk/client-s3';
 import type { MediaStore } from '../platform/media-ports';
+
+// Each viewer holds a socket while their video downloads, so the SDK's 50 would soon be gone.
+const AGENT = { maxSockets: Infinity };
 
 function nullIfMissing(error: unknown): null {
   if (error instanceof S3ServiceException && ['NoSuchKey', 'NotFound'].includes(error.name)) return null;
@@ -14,8 +17,8 @@ export function s3Store(address: string): MediaStore {
   const { origin, username, password, pathname, searchParams } = new URL(address);
   const [Bucket, ...folders] = pathname.split('/').filter(Boolean).map(decodeURIComponent);
   if (!Bucket) throw new Error('MEDIA_S3_URL names no bucket. Write it as https://KEY:SECRET@HOST/BUCKET.');
-  const Prefix = folders.map((folder) => `${folder}/`).join('');
-  const objectAt = (key: string) => ({ Bucket, Key: Prefix + key });
+  const prefix = folders.map((folder) => `${folder}/`).join('');
+  const objectAt = (key: string) => ({ Bucket, Key: prefix + key });
 
   const client = new S3({
     endpoint: origin,
@@ -28,7 +31,7 @@ export function s3Store(address: string): MediaStore {
     // Several S3-compatible stores reject the trailing checksums that the SDK otherwise adds.
     requestChecksumCalculation: 'WHEN_REQUIRED',
     responseChecksumValidation: 'WHEN_REQUIRED',
-    requestHandler: { connectionTimeout: 5_000, socketTimeout: 30_000 },
+    requestHandler: { connectionTimeout: 5_000, socketTimeout: 30_000, httpAgent: AGENT, httpsAgent: AGENT },
   });
 
   return {
@@ -51,14 +54,6 @@ export function s3Store(address: string): MediaStore {
 
     async remove(key) {
       await client.deleteObject(objectAt(key));
-    },
-
-    async *list() {
-      for await (const page of paginateListObjectsV2({ client }, { Bucket, Prefix, Delimiter: '/' })) {
-        for (const { Key, LastModified } of page.Contents ?? []) {
-          if (Key && LastModified) yield { key: Key.slice(Prefix.length), savedAt: LastModified };
-        }
-      }
     },
   };
 }

@@ -19,6 +19,7 @@ export interface Jobs {
 export type JobHandler = (job: PgBoss.JobWithMetadata) => Promise<void>;
 
 const POLL_MS = 2000;
+const HEARTBEAT_MS = 10_000;
 
 export function createJobs(pool: Pool, bus: Bus, log: Logger) {
   const boss = new PgBoss({
@@ -29,16 +30,30 @@ export function createJobs(pool: Pool, bus: Bus, log: Logger) {
   boss.on('error', (err) => log.warn({ err }, 'job queue fault'));
 
   const wakeUps = new EventEmitter().setMaxListeners(0);
-  const wake = () => wakeUps.emit('wake');
-  const poll = setInterval(wake, POLL_MS).unref();
-  bus.subscribe((signal) => signal.type === 'job' && wake());
+  const worked = new Set<string>();
+  const wakeAll = () => worked.forEach((queue) => wakeUps.emit(queue));
+  const poll = setInterval(wakeAll, POLL_MS).unref();
+  bus.subscribe((signal) => signal.type === 'job' && wakeUps.emit(signal.queue));
   const loops: Promise<void>[] = [];
   let stopping = false;
+
+  // pg-boss 10 expires a job by when it started. Moving that forward makes a queue's expiry mean "its worker
+  // has been silent this long", so a dead worker's job comes back soon and a slow one's is not run twice.
+  function beatFor({ name, id }: PgBoss.Job): void {
+    pool
+      .query(`update pgboss.job set started_on = now() where name = $1 and id = $2 and state = 'active'`, [
+        name,
+        id,
+      ])
+      .catch((err: unknown) => log.warn({ err, queue: name, jobId: id }, 'job heartbeat missed'));
+  }
 
   async function workOne({ name }: Queue, handle: JobHandler): Promise<boolean> {
     const [job] = await boss.fetch<object>(name, { includeMetadata: true });
     if (!job) return false;
+    const heartbeat = setInterval(beatFor, HEARTBEAT_MS, job);
     await handle(job)
+      .finally(() => clearInterval(heartbeat))
       .then(
         () => boss.complete(name, job.id),
         (err: unknown) => {
@@ -55,7 +70,7 @@ export function createJobs(pool: Pool, bus: Bus, log: Logger) {
   // pg-boss's own workers rest between jobs even when more are waiting, and cannot be woken by another process.
   async function loop(queue: Queue, handle: JobHandler): Promise<void> {
     while (!stopping) {
-      const woken = once(wakeUps, 'wake');
+      const woken = once(wakeUps, queue.name);
       if (!(await workOne(queue, handle))) await woken;
     }
   }
@@ -79,13 +94,14 @@ export function createJobs(pool: Pool, bus: Bus, log: Logger) {
       }
     },
     work(queue: Queue, handle: JobHandler) {
+      worked.add(queue.name);
       for (let lane = 0; lane < queue.concurrency; lane++) loops.push(loop(queue, handle));
     },
     /** Lets running jobs finish. */
     async stop() {
       stopping = true;
       clearInterval(poll);
-      wake();
+      wakeAll();
       await Promise.all(loops);
       await boss.stop({ graceful: false });
     },

@@ -17,13 +17,12 @@ export interface MediaStore {
   read(key: string, range?: ByteRange): Promise<Readable | null>;
   /** Succeeds when nothing has this key. */
   remove(key: string): Promise<void>;
-  list(): AsyncIterable<{ key: string; savedAt: Date }>;
 }
 
 export type FocalPoint = Photo['focus'];
 
 export interface FaceDetector {
-  /** The middle of the faces in an upright picture file, or null when it shows none. */
+  /** The middle of the largest face in an upright picture file, or null when it shows none. */
   findFace(file: string): Promise<FocalPoint | null>;
 }
 

@@ -8,11 +8,9 @@ const SIDE = 512;
 
 let model: Promise<Human> | undefined;
 
-/** The middle of the span that holds every box along one axis, as a share of the letterboxed picture. */
-function middleOf(spans: [start: number, length: number][], pictureLength: number): number {
-  const first = Math.min(...spans.map(([start]) => start));
-  const last = Math.max(...spans.map(([start, length]) => start + length));
-  const share = 0.5 + (first + last - SIDE) / 2 / pictureLength;
+/** The middle of a box along one axis of the letterboxed square, as a share of the picture inside it. */
+function middleOf(start: number, length: number, pictureLength: number): number {
+  const share = 0.5 + (start + length / 2 - SIDE / 2) / pictureLength;
   return Math.round(Math.min(1, Math.max(0, share)) * 1000) / 1000;
 }
 
@@ -30,20 +28,10 @@ export async function findFace(file: string): Promise<FocalPoint | null> {
   const faces = await detect(
     await picture.resize(SIDE, SIDE, { fit: 'contain' }).removeAlpha().raw().toBuffer(),
   );
-  if (faces.length === 0) return null;
+  const [largest] = faces.sort((one, other) => other[2] - one[2]);
+  if (!largest) return null;
 
-  // Passers-by in the background must not pull the crop away from the subjects.
-  const widest = Math.max(...faces.map(([, , faceWidth]) => faceWidth));
-  const subjects = faces.filter(([, , faceWidth]) => faceWidth >= widest / 2);
+  const [left, top, faceWidth, faceHeight] = largest;
   const scale = SIDE / Math.max(width, height);
-  return {
-    x: middleOf(
-      subjects.map(([left, , faceWidth]) => [left, faceWidth]),
-      width * scale,
-    ),
-    y: middleOf(
-      subjects.map(([, top, , faceHeight]) => [top, faceHeight]),
-      height * scale,
-    ),
-  };
+  return { x: middleOf(left, faceWidth, width * scale), y: middleOf(top, faceHeight, height * scale) };
 }

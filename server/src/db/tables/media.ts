@@ -31,4 +31,5 @@ export type MediaRow = Selectable<MediaTable>;
 export interface MediaTables {
   media: MediaTable;
   publishedMedia: MediaTable;
+  fileChecks: { id: Generated<number>; storageKey: string; dueAt: Generated<Date> };
 }

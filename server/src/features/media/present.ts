@@ -14,8 +14,8 @@ export function toPhoto(ctx: Context, row: MediaRow, viewerId: string): Photo {
   const link = linksTo(ctx, row.id, viewerId);
   return {
     ...picture(row),
-    url: link('large.jpg'),
-    smallUrl: link('small.jpg'),
+    url: link('large.webp'),
+    smallUrl: link('small.webp'),
     focus: { x: row.focusX, y: row.focusY },
   };
 }
@@ -25,7 +25,7 @@ export function toIntro(ctx: Context, row: MediaRow, viewerId: string): Intro {
   return {
     ...picture(row),
     url: link('intro.mp4'),
-    posterUrl: link('poster.jpg'),
+    posterUrl: link('poster.webp'),
     durationSec: row.durationSec ?? 0,
     prompt: row.prompt,
     caption: row.caption,

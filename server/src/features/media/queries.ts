@@ -2,6 +2,7 @@ import type { Card, Me } from '@second-take/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import { toIntro, toMedia, toPhoto } from './present';
+import { mediaOf } from './rows';
 
 /** Returns a look-up of each member's published media. The caller decides whether the viewer may see them. */
 export async function loadPublishedMedia(ctx: Context, viewerId: string, userIds: string[]) {
@@ -25,13 +26,7 @@ export async function loadOwnMedia(
   ctx: Context,
   userId: string,
 ): Promise<Pick<Me['profile'], 'photos' | 'video' | 'nextVideo'>> {
-  const rows = await ctx.db
-    .selectFrom('media')
-    .selectAll()
-    .where('userId', '=', userId)
-    .where('removedAt', 'is', null)
-    .orderBy('position')
-    .execute();
+  const rows = await mediaOf(ctx, userId).execute();
   const all = rows.map((row) => toMedia(ctx, row, userId));
   const videos = all.filter(({ kind }) => kind === 'video');
   const video = videos.findLast(({ url, draft }) => url && !draft) ?? null;
