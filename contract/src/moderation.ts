@@ -44,7 +44,9 @@ export type Verdict = z.infer<typeof Verdict>;
 export const ModerationAction = z.object({
   id: Id,
   action: Verdict,
-  report: ReportSummary,
+  reportId: Id.nullable().describe('Null once the report’s evidence has expired.'),
+  reason: ReportReason,
+  subjectName: z.string().nullable(),
   moderatorName: z.string().nullable(),
   createdAt: Instant,
   undoneAt: Instant.nullable(),

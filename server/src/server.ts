@@ -1,4 +1,3 @@
-import { connect } from './db/connection';
 import { exclusively } from './db/locks';
 import { migrate } from './db/migrate';
 import { accounts, createAuthenticator } from './features/accounts';
@@ -9,17 +8,18 @@ import { geo } from './features/geo';
 import { matches } from './features/matches';
 import { me } from './features/me';
 import { media } from './features/media';
+import { moderation } from './features/moderation';
 import { notices } from './features/notices';
+import { privacy } from './features/privacy';
 import { profiles } from './features/profiles';
+import { safety } from './features/safety';
 import { subscriptions } from './features/subscriptions';
 import { views } from './features/views';
-import { startBus } from './platform/bus';
 import { runChores, scheduleChores } from './platform/chores';
 import type { Context } from './platform/context';
 import { createHttp } from './platform/http';
-import { createJobs } from './platform/jobs';
+import { openContext } from './platform/open-context';
 import type { Adapters } from './platform/ports';
-import { createRateLimits } from './platform/rate-limits';
 import { createRouter } from './platform/router';
 import { serviceRoutes } from './platform/service-routes';
 import type { Settings } from './platform/settings';
@@ -29,7 +29,6 @@ const FEATURES = [
   me,
   geo,
   profiles,
-  media,
   discovery,
   matches,
   chat,
@@ -37,6 +36,11 @@ const FEATURES = [
   subscriptions,
   views,
   notices,
+  safety,
+  moderation,
+  privacy,
+  // Last, so that one round of chores also erases the files of what the others purge.
+  media,
 ];
 const WORKERS = FEATURES.flatMap((feature) => feature.workers ?? []);
 const CHORES = FEATURES.flatMap((feature) => feature.chores ?? []);
@@ -50,33 +54,17 @@ export interface RunningServer {
 }
 
 export async function startServer(settings: Settings, adapters: Adapters): Promise<RunningServer> {
-  const { log } = adapters;
   const stops: (() => Promise<unknown>)[] = [];
   async function stop() {
     for (const stopPart of stops.splice(0).reverse()) await stopPart();
   }
 
   try {
-    const { pool, db } = connect(settings.DATABASE_URL, (err) =>
-      log.warn({ err }, 'database connection lost'),
-    );
-    stops.push(() => pool.end());
-    const bus = await startBus(settings.DATABASE_URL, log);
-    stops.push(() => bus.stop());
-    const jobs = createJobs(pool, bus, log);
-    stops.push(() => jobs.stop());
-    const ctx: Context = {
-      ...adapters,
-      settings,
-      db,
-      pool,
-      jobs,
-      limits: createRateLimits(pool, settings),
-      signal: bus.send,
-    };
+    const { ctx, bus, jobs, close } = await openContext(settings, adapters);
+    stops.push(close);
 
-    await exclusively(db, 'start', async () => {
-      await migrate(db);
+    await exclusively(ctx.db, 'start', async () => {
+      await migrate(ctx.db);
       await jobs.install(WORKERS.map(({ queue }) => queue));
       for (const feature of FEATURES) await feature.prepare?.(ctx);
     });

@@ -11,6 +11,8 @@ create table users (
   paused boolean not null default false,
   underage_hold boolean not null default false,
   suspension_reason text,
+  -- Counted here because the reports themselves expire.
+  dismissed_underage_reports integer not null default 0,
   deleted_at timestamptz,
   status text not null generated always as (
     case

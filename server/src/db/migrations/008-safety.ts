@@ -54,10 +54,13 @@ create index on moderation_actions (created_at, id);
 create index on moderation_actions (subject_id);
 create index on moderation_actions (report_id);
 
--- A keyed hash of a deleted account's address, kept only while something must follow its owner.
+-- A keyed hash of a deleted account's address. It outlives the purge only while something must follow its owner.
 create table departed_addresses (
-  address_hash text primary key,
-  user_id uuid not null unique,
-  barred boolean not null
+  user_id uuid primary key,
+  address_hash text not null,
+  barred boolean not null,
+  -- The newest account made with the same address.
+  successor_id uuid
 );
+create index on departed_addresses (address_hash);
 `;

@@ -13,6 +13,7 @@ export interface AccountTables {
     underageHold: Generated<boolean>;
     suspensionReason: ReportReason | null;
     deletedAt: Date | null;
+    dismissedUnderageReports: Generated<number>;
     status: GeneratedAlways<'active' | 'paused' | 'suspended' | 'deleted'>;
     timeZone: Generated<string>;
     heldDay: string | null;

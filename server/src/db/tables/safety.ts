@@ -28,5 +28,5 @@ export interface SafetyTables {
     undoneBy: string | null;
     undoneAt: Date | null;
   };
-  departedAddresses: { addressHash: string; userId: string; barred: boolean };
+  departedAddresses: { addressHash: string; userId: string; barred: boolean; successorId: string | null };
 }

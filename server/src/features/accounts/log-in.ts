@@ -2,7 +2,7 @@ import type { Tokens } from '@second-take/contract';
 import type { Caller } from '../../platform/access';
 import { type Context, inTransaction } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
-import { isBarred } from '../safety';
+import { inheritFromDeparted, isBarred } from '../safety';
 import { lockAddress, withCode } from './codes';
 import { type Attempt, spendAttempt, WRONG_PASSWORDS } from './limits';
 import { hashPassword, passwordFits } from './passwords';
@@ -64,6 +64,7 @@ export function logInWithCode(ctx: Context, attempt: Attempt & { code: string },
     await refuseIfBarred(tx, attempt.email);
     if (!own) throw noAccount();
     await tx.db.updateTable('users').set({ confirmedAt: tx.clock.now() }).where('id', '=', own.id).execute();
+    await inheritFromDeparted(tx, attempt.email, own.id);
     return { ...(await startSignIn(tx, own.id)), existingAccount: false };
   });
 }
