@@ -23,9 +23,10 @@ export const DateEvent = z.object({
 export type DateEvent = z.infer<typeof DateEvent>;
 
 export const DatePlan = z.object({
-  scheduledAt: Instant,
+  scheduledAt: Instant.refine((time) => time.startsWith('20'), 'Choose a year from 2000 to 2099.'),
   placeLabel: line({ max: LIMITS.placeLabel }).nullish(),
 });
+export type DatePlan = z.infer<typeof DatePlan>;
 
 export const dateEndpoints = {
   logDate: {

@@ -9,6 +9,8 @@ export const SOCKET_PATH = '/ws';
 
 /** Why the server closed a socket. */
 export const SOCKET_CLOSE = {
+  /** This server process is stopping: reconnect. */
+  restarting: 1001,
   /** Refresh the token and reconnect. */
   tokenExpired: 4001,
   /** The sign-in ended or the account changed standing; `GET /me` tells which. */

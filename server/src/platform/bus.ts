@@ -1,12 +1,12 @@
-import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { EventEmitter, once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { ServerEvent } from '@second-take/contract';
-import pg from 'pg';
 import type { Logger } from 'pino';
-import { connectionOptions } from '../db/connection';
+import { openLine } from './bus-line';
 
 /** What one server process tells all of them, itself included. */
 export type Signal =
-  | { type: 'event'; to: string[]; event: ServerEvent }
+  | { type: 'event'; to: string[]; event: ServerEvent; exceptSocket?: string }
   /** Close the member's sockets: all of them, or those of one sign-in. */
   | { type: 'disconnect'; userId: string; signInId?: string }
   | { type: 'job'; queue: string }
@@ -19,82 +19,74 @@ export interface Bus {
   stop(): Promise<void>;
 }
 
-const CHANNEL = 'signals';
-// NOTIFY takes under 8,000 bytes. The pieces of a batch share a transaction, so they arrive together and in order.
-const PIECE_LENGTH = 7900;
 const RETRY_MS = 500;
-
-function toPieces(signals: Signal[]): string[] {
-  const text = Buffer.from(JSON.stringify(signals)).toString('base64');
-  const count = Math.ceil(text.length / PIECE_LENGTH);
-  return Array.from(
-    { length: count },
-    (_, index) => `${count - 1 - index}:${text.slice(index * PIECE_LENGTH, (index + 1) * PIECE_LENGTH)}`,
-  );
-}
+const ROLL_CALL_MS = 2000;
+// A NOTIFY costs about the same for one signal as for fifty, so after each one the next gathers for a moment.
+const GATHER_MS = 4;
 
 export async function startBus(address: string, log: Logger): Promise<Bus> {
   const listeners: ((signal: Signal) => void)[] = [];
   const deliver = (signal: Signal) => listeners.forEach((listener) => listener(signal));
-  let waiting: Signal[] = [];
-  let flushing: Promise<void> | undefined;
-  let stopped = false;
-  let client = await open();
-
-  async function open(): Promise<pg.Client> {
-    const opened = new pg.Client(connectionOptions(address));
-    let received = '';
-    opened.on('error', (err) => log.warn({ err }, 'signal connection lost'));
-    opened.on('notification', ({ payload = '' }) => {
-      const [piecesLeft, piece = ''] = payload.split(':');
-      received += piece;
-      if (piecesLeft !== '0') return;
-      const signals = JSON.parse(Buffer.from(received, 'base64').toString()) as Signal[];
-      received = '';
-      signals.forEach(deliver);
-    });
-    await opened.connect();
-    await opened.query(`listen ${CHANNEL}`);
-    opened.once('end', () => void reopen());
-    return opened;
-  }
-
-  async function reopen(): Promise<void> {
-    await sleep(RETRY_MS, undefined, { ref: false });
-    if (stopped) return;
-    try {
-      client = await open();
-      send({ type: 'gap' });
-    } catch (err) {
-      log.warn({ err }, 'signal connection refused');
-      void reopen();
-    }
-  }
-
-  async function flush(): Promise<void> {
-    await nextTurn();
-    while (waiting.length > 0) {
-      const pieces = toPieces(waiting);
-      waiting = [];
-      await client
-        .query('select pg_notify($1, piece) from unnest($2::text[]) as piece', [CHANNEL, pieces])
-        .catch((err: unknown) => log.warn({ err }, 'signals lost; a gap follows once reconnected'));
-    }
-    flushing = undefined;
-  }
+  const waiting: Signal[] = [];
+  const alarm = new EventEmitter();
+  let rollCallDue = false;
+  let stopping = false;
 
   function send(signal: Signal): void {
     waiting.push(signal);
-    flushing ??= flush();
+    alarm.emit('wake');
+    deliver(signal);
   }
+
+  function callRoll(): void {
+    rollCallDue = true;
+    alarm.emit('wake');
+  }
+
+  const open = () => openLine(address, { item: deliver, lost: callRoll });
+
+  async function serve(line: Awaited<ReturnType<typeof open>>): Promise<void> {
+    try {
+      while (!stopping) {
+        if (rollCallDue) {
+          rollCallDue = false;
+          // A process that dies between a commit and its signal cannot report the loss itself.
+          if (await line.anyVanished()) deliver({ type: 'gap' });
+        } else if (waiting.length > 0) {
+          await Promise.all([line.publish(waiting.splice(0), { leaving: false }), sleep(GATHER_MS)]);
+        } else await once(alarm, 'wake');
+      }
+      await line.publish(waiting.splice(0), { leaving: true });
+    } finally {
+      await line.close();
+    }
+  }
+
+  async function reconnect(): Promise<void> {
+    await sleep(RETRY_MS);
+    waiting.length = 0;
+    const line = await open();
+    send({ type: 'gap' });
+    await serve(line);
+  }
+
+  async function keepServing(first: Promise<void>): Promise<void> {
+    const report = (err: unknown) => log.warn({ err }, 'signal connection lost');
+    await first.catch(report);
+    while (!stopping) await reconnect().catch(report);
+  }
+
+  const serving = keepServing(serve(await open()));
+  const rollCalls = setInterval(callRoll, ROLL_CALL_MS).unref();
 
   return {
     send,
     subscribe: (listener) => listeners.push(listener),
     async stop() {
-      stopped = true;
-      await flushing;
-      await client.end();
+      stopping = true;
+      clearInterval(rollCalls);
+      alarm.emit('wake');
+      await serving;
     },
   };
 }
