@@ -1,12 +1,33 @@
-import type { Subscription } from '@second-take/contract';
+import { hasPlus, type Subscription } from '@second-take/contract';
 import type { Context } from '../../platform/context';
+import type { Purchase } from '../../platform/ports';
 
-export async function subscriptionOf({ db }: Context, userId: string): Promise<Subscription> {
-  const row = await db
+export type Term = Pick<Purchase, 'plan' | 'expiresAt' | 'graceEndsAt'>;
+
+export interface Entitlement extends Subscription {
+  /** When Plus ends or ended, grace included. */
+  endsAt: Date | null;
+}
+
+export const endOf = ({ expiresAt, graceEndsAt }: Term): Date =>
+  graceEndsAt && graceEndsAt > expiresAt ? graceEndsAt : expiresAt;
+
+/** The one rule for who has Plus. */
+export function entitlementAt(now: Date, term: Term | undefined): Entitlement {
+  if (!term) return { plan: null, status: 'none', expiresAt: null, endsAt: null };
+  const endsAt = endOf(term);
+  const status = now < term.expiresAt ? 'active' : now < endsAt ? 'grace' : 'expired';
+  return { plan: term.plan, status, expiresAt: term.expiresAt.toISOString(), endsAt };
+}
+
+export async function subscriptionOf({ db, clock }: Context, userId: string): Promise<Entitlement> {
+  const term = await db
     .selectFrom('subscriptions')
-    .selectAll()
+    .select(['plan', 'expiresAt', 'graceEndsAt'])
     .where('userId', '=', userId)
     .executeTakeFirst();
-  if (!row) return { plan: null, status: 'none', expiresAt: null };
-  return { plan: row.plan, status: row.status, expiresAt: row.expiresAt.toISOString() };
+  return entitlementAt(clock.now(), term);
 }
+
+export const isSubscriber = async (ctx: Context, userId: string): Promise<boolean> =>
+  hasPlus(await subscriptionOf(ctx, userId));
