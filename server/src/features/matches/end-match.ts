@@ -3,7 +3,7 @@ import { type Context, inTransaction } from '../../platform/context';
 import { forgetNoticesAbout, forgetNoticesBetween } from '../notices';
 import { lockPair } from '../visibility';
 import { matchGone } from './active-matches';
-import { involves, lockMember, toPair } from './members';
+import { involves, lockMatchesOf, toPair } from './members';
 
 /**
  * Every ending goes through here, so that the other person cannot tell them apart. A suspended match has
@@ -55,12 +55,12 @@ export async function endMatchForBlock(tx: Context, oneId: string, otherId: stri
 }
 
 export async function endAllMatches(tx: Context, userId: string): Promise<void> {
-  await lockMember(tx, userId);
+  await lockMatchesOf(tx, userId);
   await endMatches(tx, involves(userId), 'unmatched');
   await forgetNoticesAbout(tx, userId);
 }
 
 export async function suspendMatches(tx: Context, userId: string): Promise<void> {
-  await lockMember(tx, userId);
+  await lockMatchesOf(tx, userId);
   await endMatches(tx, involves(userId), 'suspended');
 }

@@ -8,5 +8,5 @@ export const toPair = (oneId: string, otherId: string) =>
 export const involves = (userId: string) => sql<boolean>`${userId} in (matches.user_a, matches.user_b)`;
 
 /** Keeps a match from being made at the very moment that all of the member's are ended. */
-export const lockMember = (tx: Context, userId: string): Promise<void> =>
+export const lockMatchesOf = (tx: Context, userId: string): Promise<void> =>
   lockUntilCommit(tx.db, `matches of ${userId}`);

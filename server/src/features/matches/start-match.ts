@@ -4,7 +4,7 @@ import type { Context } from '../../platform/context';
 import { notify } from '../notices';
 import { inTouch } from '../visibility';
 import { findMatchWith } from './active-matches';
-import { involves, lockMember, toPair } from './members';
+import { involves, lockMatchesOf, toPair } from './members';
 
 const bothInTouch: typeof inTouch = (one, other) => sql`(${inTouch(one, other)} and ${inTouch(other, one)})`;
 
@@ -20,8 +20,8 @@ async function announceMatch(tx: Context, userId: string, otherId: string): Prom
  */
 export async function createMatch(tx: Context, likerId: string, otherId: string): Promise<Match | null> {
   const pair = toPair(likerId, otherId);
-  await lockMember(tx, pair.userA);
-  await lockMember(tx, pair.userB);
+  await lockMatchesOf(tx, pair.userA);
+  await lockMatchesOf(tx, pair.userB);
   const now = tx.clock.now();
   const created = await tx.db
     .insertInto('matches')

@@ -47,6 +47,12 @@ export async function serveSockets(
     },
   });
 
+  // Left to the plugin, an upgrade at any other address is logged with its URL, a link's signature included.
+  http.addHook('onRequest', (request, _reply, done) => {
+    const misplaced = request.ws && request.routeOptions.url !== SOCKET_PATH;
+    done(misplaced ? new Refusal('not_found', `The socket is at ${SOCKET_PATH}.`) : undefined);
+  });
+
   http.route({
     method: 'GET',
     url: SOCKET_PATH,

@@ -1,0 +1,123 @@
+import { expect, test } from 'vitest';
+import { notify } from '../../../server/src/features/notices';
+import { DAY, HOUR } from '../../../server/src/platform/time';
+import { addCouple, addMatch } from '../../support/couple';
+import { addMember } from '../../support/members';
+import { serverForFile } from '../../support/server-for-file';
+import { openSocket } from '../../support/socket-client';
+
+const server = await serverForFile();
+
+const noticesOf = async (member) => (await member.api.listNotices()).items;
+const writeToBen = async ({ ana, conversationId }) =>
+  (await openSocket(server, ana)).say(conversationId, 'a secret');
+
+async function mailsAfter(milliseconds, member) {
+  server.clock.advance(milliseconds);
+  await server.runChores();
+  return server.mailbox.mailFor(member.email);
+}
+
+test('messages to someone offline leave one notice, until it is seen or the chat is read', async () => {
+  const couple = await addCouple(server);
+  const { ana, ben, matchId, conversationId } = couple;
+  await writeToBen(couple);
+  await writeToBen(couple);
+  const ids = (await noticesOf(ben)).map(({ id }) => id);
+  await ana.api.markNoticesSeen({ body: { ids } });
+  expect(await noticesOf(ben)).toMatchObject([{ kind: 'message', title: 'Ana Sofia', matchId }]);
+  await ben.api.markNoticesSeen({ body: { ids } });
+  expect(await noticesOf(ben)).toEqual([]);
+
+  const his = await openSocket(server, ben);
+  await writeToBen(couple);
+  const { notice } = await his.next('notice.new');
+  for (const [upTo, left] of [
+    [2, [notice]],
+    [3, []],
+  ]) {
+    his.send({ type: 'read', conversationId, upTo });
+    await his.settle();
+    expect(await noticesOf(ben)).toEqual(left);
+  }
+});
+
+test.each([
+  ['notifyMessages', ['message']],
+  ['notifyMatches', ['match']],
+  ['notifyViews', ['view', 'views_daily']],
+])('switching off %s silences %s and nothing else', async (toggle, silenced) => {
+  const couple = await addCouple(server);
+  const { ben } = couple;
+  await ben.api.updateSettings({ body: { [toggle]: false } });
+  const his = await openSocket(server, ben);
+  await writeToBen(couple);
+  await addMatch(server, ben, await addMember(server));
+  const others = ['view', 'views_daily', 'moderation'];
+  for (const kind of others) await notify(server.ctx, { userId: ben.id, kind, title: kind, body: '' });
+
+  await ben.api.updateSettings({ body: { [toggle]: true } });
+  await his.settle();
+  const expected = ['message', 'match', ...others].filter((kind) => !silenced.includes(kind));
+  expect(his.received('notice.new').map(({ notice }) => notice.kind)).toEqual(expected);
+  expect((await noticesOf(ben)).map(({ kind }) => kind).sort()).toEqual(expected.sort());
+  expect(his.received('message.new')).toHaveLength(1);
+});
+
+test('a repeat replaces an unseen notice, but no word from a moderator replaces another', async () => {
+  const ana = await addMember(server);
+  for (const kind of ['views_daily', 'moderation']) {
+    for (const body of ['first', 'second']) {
+      server.clock.advance(1000);
+      await notify(server.ctx, { userId: ana.id, kind, title: '', body });
+    }
+  }
+  expect((await noticesOf(ana)).map(({ kind, body }) => `${kind} ${body}`)).toEqual([
+    'moderation second',
+    'moderation first',
+    'views_daily second',
+  ]);
+});
+
+test('a device token follows the latest sign-in, and ends with it', async () => {
+  const { ana, ben } = await addCouple(server);
+  const stored = () => server.db.selectFrom('deviceTokens').select(['token', 'userId']).execute();
+  for (const [member, token] of [
+    [ana, 'old'],
+    [ana, 'new'],
+    [ben, 'new'],
+  ]) {
+    await member.api.registerDevice({ body: { token, platform: 'ios' } });
+    expect(await stored()).toEqual([{ token, userId: member.id }]);
+  }
+  await ben.api.logOut({ body: ben.tokens });
+  expect(await stored()).toEqual([]);
+});
+
+test('the daily e-mail is opt-in, names nobody, and needs something new each time', async () => {
+  const couple = await addCouple(server);
+  const { ana, ben } = couple;
+  await ben.api.updateSettings({ body: { notifyByEmail: true } });
+  await writeToBen(couple);
+  expect(await mailsAfter(0, ben)).toEqual([]);
+  const [{ subject, text }] = await mailsAfter(HOUR, ben);
+  expect(subject + text).not.toMatch(/Ana|Ben|secret/);
+  expect(await mailsAfter(2 * DAY, ben)).toHaveLength(1);
+
+  await addMatch(server, ben, await addMember(server));
+  expect(await mailsAfter(HOUR, ben)).toHaveLength(2);
+  await addMatch(server, ben, await addMember(server));
+  expect(await mailsAfter(23 * HOUR, ben)).toHaveLength(2);
+  expect(await mailsAfter(HOUR, ben)).toHaveLength(3);
+  expect(server.mailbox.mailFor(ana.email)).toEqual([]);
+});
+
+test('with the mail server down, the daily e-mail goes out later, once', async () => {
+  const { ana } = await addCouple(server);
+  await ana.api.updateSettings({ body: { notifyByEmail: true } });
+  server.mailbox.setDown(true);
+  expect(await mailsAfter(HOUR, ana)).toEqual([]);
+  server.mailbox.setDown(false);
+  expect(await mailsAfter(HOUR, ana)).toHaveLength(1);
+  expect(await mailsAfter(DAY, ana)).toHaveLength(1);
+});
