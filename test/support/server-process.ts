@@ -6,13 +6,19 @@ import { freePort } from './free-port';
 
 const MAIN = fileURLToPath(new URL('../../server/src/main.ts', import.meta.url));
 const KEPT_OUTPUT = 100_000;
+// Several test files run at once against a PostgreSQL server with max_connections = 100.
+const DATABASE_POOL_SIZE = '4';
 
 /** The release entry as a process of its own. Pass a test server's `environment` to share its database. */
-export async function spawnServer(environment: Record<string, string>, port?: number) {
+export async function spawnServer(
+  environment: Record<string, string>,
+  port?: number,
+  nodeArguments = ['--import', 'tsx', MAIN],
+) {
   const PORT = String(port ?? (await freePort()));
   const url = `http://127.0.0.1:${PORT}`;
-  const child = spawn(process.execPath, ['--import', 'tsx', MAIN], {
-    env: { ...process.env, ...environment, PORT, PUBLIC_URL: url },
+  const child = spawn(process.execPath, nodeArguments, {
+    env: { ...process.env, DATABASE_POOL_SIZE, ...environment, PORT, PUBLIC_URL: url },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   let output = '';

@@ -27,6 +27,8 @@ export interface Tables
 
 export type Db = Kysely<Tables>;
 
+export const DEFAULT_POOL_SIZE = 12;
+
 const types = new pg.TypeOverrides();
 // A calendar date has no time zone, so it must never become a Date.
 types.setTypeParser(pg.types.builtins.DATE, String);
@@ -40,9 +42,13 @@ export function connectionOptions(address: string): pg.ClientConfig {
   return { connectionString: url.href, types, keepAlive: true, connectionTimeoutMillis: 15_000 };
 }
 
-export function connect(address: string, onLost: (error: Error) => void): { pool: pg.Pool; db: Db } {
+export function connect(
+  address: string,
+  onLost: (error: Error) => void,
+  poolSize = DEFAULT_POOL_SIZE,
+): { pool: pg.Pool; db: Db } {
   // Compiling a query to machine code costs more than any of ours takes to run.
-  const pool = new pg.Pool({ ...connectionOptions(address), max: 12, options: '-c jit=off' });
+  const pool = new pg.Pool({ ...connectionOptions(address), max: poolSize, options: '-c jit=off' });
   pool.on('error', onLost);
   // A connection that is cut while checked out emits on itself, not on the pool.
   pool.on('connect', (client) => client.on('error', onLost));

@@ -10,7 +10,11 @@ import type { Settings } from './settings';
 export async function openContext(settings: Settings, adapters: Adapters) {
   const { log } = adapters;
   const bus = await startBus(settings.DATABASE_URL, log);
-  const { pool, db } = connect(settings.DATABASE_URL, (err) => log.warn({ err }, 'database connection lost'));
+  const { pool, db } = connect(
+    settings.DATABASE_URL,
+    (err) => log.warn({ err }, 'database connection lost'),
+    settings.DATABASE_POOL_SIZE,
+  );
   const jobs = createJobs(pool, bus, log);
   const ctx: Context = {
     ...adapters,

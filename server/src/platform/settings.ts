@@ -1,5 +1,6 @@
 import { Email } from '@second-take/contract';
 import { z } from 'zod';
+import { DEFAULT_POOL_SIZE } from '../db/connection';
 
 const address = (protocol: RegExp, example: string) =>
   z.url({ protocol, error: `must be an address like ${example}` });
@@ -7,6 +8,12 @@ const address = (protocol: RegExp, example: string) =>
 const Environment = z
   .object({
     DATABASE_URL: address(/^postgres(ql)?$/, 'postgres://user:password@host/database'),
+    // Migrations and scheduled tasks hold one connection for their lock while they query on others.
+    DATABASE_POOL_SIZE: z.coerce
+      .number('must be 4 or more connections')
+      .int()
+      .min(4)
+      .default(DEFAULT_POOL_SIZE),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(4000),
     PUBLIC_URL: address(/^https?$/, 'https://api.example.com').overwrite((url) => url.replace(/\/+$/, '')),
