@@ -1,0 +1,3 @@
+import type { Capture } from '@/services/capture/types';
+
+export const browserCapture: Capture = {};

@@ -1,0 +1,3 @@
+import type { Notices } from '@/services/notices/types';
+
+export const browserNotices: Notices = {};

@@ -1,0 +1,3 @@
+import type { Realtime } from '@/services/realtime/types';
+
+export const browserRealtime: Realtime = {};

@@ -1,0 +1,3 @@
+import type { Sharing } from '@/services/sharing/types';
+
+export const browserSharing: Sharing = {};

@@ -1,0 +1,1 @@
+export { SessionLoadingScreen as default } from '@/components/shell/SessionLoadingScreen';

@@ -1,0 +1,4 @@
+/** Lies over every member screen. */
+export function NoticeBanner() {
+  return null;
+}

@@ -1,0 +1,39 @@
+import { NoticeBanner } from '@/components/notices/NoticeBanner';
+import { useRealtime } from '@/hooks/chat/useRealtime';
+import { useDateReminders } from '@/hooks/dates/useDateReminders';
+import { useDeckSync } from '@/hooks/discover/useDeckSync';
+import { useUploadRunner } from '@/hooks/profile/useUploadRunner';
+import { useMeSubscription } from '@/hooks/shell/useMeSubscription';
+import { useTimeZoneSync } from '@/hooks/shell/useTimeZoneSync';
+import { useAppSelector } from '@/store/hooks';
+import { selectStage } from '@/store/session/stage';
+
+function SignedInTasks() {
+  useMeSubscription();
+  return null;
+}
+
+function SetupAndMemberTasks() {
+  useRealtime();
+  useUploadRunner();
+  useTimeZoneSync();
+  return null;
+}
+
+function MemberTasks() {
+  useDeckSync();
+  useDateReminders();
+  return <NoticeBanner />;
+}
+
+/** Mounts the hooks that run on every screen. Each group unmounts when its stage ends. */
+export function BackgroundTasks() {
+  const stage = useAppSelector(selectStage);
+  return (
+    <>
+      {stage !== 'signedOut' && <SignedInTasks />}
+      {(stage === 'setup' || stage === 'member') && <SetupAndMemberTasks />}
+      {stage === 'member' && <MemberTasks />}
+    </>
+  );
+}

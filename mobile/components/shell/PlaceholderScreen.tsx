@@ -1,0 +1,6 @@
+import { useRoute } from '@react-navigation/native';
+import { PageTitle, Screen } from '@/components/ui';
+
+export function PlaceholderScreen() {
+  return <Screen header={<PageTitle title={useRoute().name} />} />;
+}

@@ -1,0 +1,44 @@
+const dark = {
+  page: '#000000',
+  group: '#111111',
+  raised: '#1A1A1A',
+  field: '#1A1A1A',
+  line: '#2A2A2A',
+  /** Chip borders, and switch and slider tracks. */
+  outline: '#3D3D3D',
+  foreground: '#FFFFFF',
+  muted: '#A0A0A0',
+  primary: '#FFFFFF',
+  'on-primary': '#000000',
+  like: '#FF2D55',
+  badge: '#E0143C',
+  error: '#FF453A',
+  success: '#34D399',
+  plus: '#FFD60A',
+  black: '#000000',
+  white: '#FFFFFF',
+};
+
+const light: typeof dark = {
+  ...dark,
+  page: '#FFFFFF',
+  group: '#F2F2F7',
+  raised: '#E5E5EA',
+  field: '#F2F2F7',
+  line: '#DCDCE1',
+  outline: '#C7C7CC',
+  foreground: '#000000',
+  muted: '#636368',
+  primary: '#000000',
+  'on-primary': '#FFFFFF',
+  like: '#E0143C',
+  error: '#D70015',
+  success: '#0A7A47',
+  plus: '#8A6500',
+};
+
+/** Each name is also a class: `bg-group`, `border-line`, `bg-black/60`. */
+export const PALETTES = { dark, light };
+
+export type Scheme = keyof typeof PALETTES;
+export type ColorName = keyof typeof dark;

@@ -1,0 +1,3 @@
+export type ChatRoutes = {
+  Chat: { matchId: string; opener?: string };
+};

@@ -1,0 +1,4 @@
+export type DiscoverRoutes = {
+  ProfileDetail: { userId: string; from: 'deck' | 'views' | 'chat' | 'self' };
+  MatchModal: { matchId: string };
+};

@@ -1,0 +1,2 @@
+/** The number on the Chats tab. */
+export const useUnreadCount = (): number => 0;

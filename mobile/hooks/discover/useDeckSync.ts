@@ -1,0 +1,2 @@
+/** Keeps the deck filled, and sends queued swipes. */
+export const useDeckSync = (): void => undefined;

@@ -1,0 +1,2 @@
+/** Keeps uploads going, whichever screen is open. */
+export const useUploadRunner = (): void => undefined;

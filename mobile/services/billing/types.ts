@@ -1,0 +1,2 @@
+/** The app stores' own billing. */
+export type Billing = object;

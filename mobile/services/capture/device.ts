@@ -1,0 +1,3 @@
+import type { Capture } from './types';
+
+export const deviceCapture: Capture = {};

@@ -1,0 +1,3 @@
+import type { Notices } from './types';
+
+export const deviceNotices: Notices = {};

@@ -1,0 +1,2 @@
+/** The push gateway. */
+export type Notices = object;

@@ -1,0 +1,3 @@
+import type { Realtime } from './types';
+
+export const deviceRealtime: Realtime = {};

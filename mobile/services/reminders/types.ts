@@ -1,0 +1,2 @@
+/** Rating reminders scheduled on this device. */
+export type Reminders = object;

@@ -1,0 +1,3 @@
+import type { RegisterListeners } from '@/store/types';
+
+export const registerNoticesListeners: RegisterListeners = () => undefined;

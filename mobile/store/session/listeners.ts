@@ -1,0 +1,34 @@
+import { isRejectedWithValue } from '@reduxjs/toolkit';
+import { api } from '@/store/api';
+import { isServerEvent, signedOut } from '@/store/events';
+import { toastShown } from '@/store/toast/slice';
+import type { RegisterListeners } from '@/store/types';
+import { toFailure, type Failure } from '@/utils/failure';
+
+const ACCOUNT_STATUS_ERROR_CODES = new Set<Failure['code']>([
+  'suspended',
+  'not_browsing',
+  'subscription_required',
+]);
+
+const isMeInvalidation = (action: unknown) =>
+  isServerEvent('me.changed')(action) ||
+  (isRejectedWithValue(action) && ACCOUNT_STATUS_ERROR_CODES.has(toFailure(action.payload).code));
+
+export const registerSessionListeners: RegisterListeners = (startListening) => {
+  startListening({
+    actionCreator: signedOut,
+    effect({ payload: cause }, { dispatch }) {
+      dispatch(api.util.resetApiState());
+      if (cause === 'refreshRejected')
+        dispatch(toastShown('You’ve been signed out. Sign in again to carry on.'));
+    },
+  });
+
+  startListening({
+    predicate: isMeInvalidation,
+    effect(_, { dispatch }) {
+      dispatch(api.util.invalidateTags(['Me']));
+    },
+  });
+};

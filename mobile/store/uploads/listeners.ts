@@ -1,0 +1,3 @@
+import type { RegisterListeners } from '@/store/types';
+
+export const registerUploadsListeners: RegisterListeners = () => undefined;

@@ -1,0 +1,146 @@
+import { expect, test } from 'vitest';
+import { networkChanged, selectIsOnline } from '@/store/connection/slice';
+import { devicePreferencesChanged, selectSound, selectTheme } from '@/store/device/slice';
+import { serverEventReceived } from '@/store/events';
+import { meMutationsApi, selectMe } from '@/store/me/api';
+import { defineOutbox } from '@/store/outbox/define';
+import { runOutbox } from '@/store/outbox/run';
+import { selectStage } from '@/store/session/stage';
+import { logIn, signOut } from '@/store/session/thunks';
+import { ANA, BEN, startAccountServer } from './support/accountServer';
+import { createFakeDevice } from './support/fakeDevice';
+import { startStore } from './support/startStore';
+import { buildMe } from './support/builders';
+
+const notes = defineOutbox({ kind: 'note', getPartitionKey: () => 'only', maxAttempts: 5 });
+const { getMe, updateProfile } = meMutationsApi.endpoints;
+
+async function startSignedInApp() {
+  const server = await startAccountServer();
+  const device = { ...createFakeDevice(), apiUrl: server.url };
+  const app = await startStore(device);
+  await app.dispatch(logIn(ANA));
+  const restartApp = async (running) => {
+    await running.closeStore();
+    return startStore(device);
+  };
+  return { server, app, restartApp, readStorage: () => [...device.storage.values.values()].join() };
+}
+
+const getQueuedPayloads = (app) => app.select(notes.selectEntries).map(({ payload }) => payload);
+const refetchMe = (app) => app.dispatch(getMe.initiate(undefined, { forceRefetch: true }));
+
+function recordSends(app) {
+  const sent = [];
+  runOutbox(
+    app.store,
+    notes,
+    ({ payload }) =>
+      async () =>
+        void sent.push(payload),
+  );
+  return sent;
+}
+
+test('after Ana signs out, Ben sees and sends nothing of hers, and his own queue survives a restart', async () => {
+  const { app, restartApp, readStorage } = await startSignedInApp();
+  app.dispatch(notes.enqueue('from Ana'));
+
+  await app.dispatch(signOut());
+  expect([app.select(selectMe), getQueuedPayloads(app)]).toEqual([undefined, []]);
+  await app.dispatch(logIn(BEN));
+  app.dispatch(notes.enqueue('from Ben'));
+  const reopened = await restartApp(app);
+
+  expect(readStorage()).not.toMatch(/from Ana|ana@example/);
+  expect(reopened.select(selectMe).email).toBe(BEN.email);
+  expect(recordSends(reopened)).toEqual(['from Ben']);
+});
+
+test.each([
+  ['keeps the queue for that member', ANA, ['from Ana']],
+  ['wipes the queue for anyone else', BEN, []],
+])('a forced sign-out %s', async (_, nextMember, expected) => {
+  const { server, app, restartApp, readStorage } = await startSignedInApp();
+  app.dispatch(notes.enqueue('from Ana'));
+  server.revokeSessions();
+  await refetchMe(app);
+  expect(app.select(selectStage)).toBe('signedOut');
+
+  const reopened = await restartApp(app);
+  const sent = recordSends(reopened);
+  expect(sent).toEqual([]);
+  expect(readStorage()).not.toContain(ANA.email);
+  await reopened.dispatch(logIn(nextMember));
+
+  await expect.poll(() => getQueuedPayloads(reopened)).toEqual([]);
+  expect(sent).toEqual(expected);
+});
+
+test('no token or password is saved outside secure storage', async () => {
+  const { app, readStorage } = await startSignedInApp();
+  await app.closeStore();
+  expect(readStorage()).toContain(ANA.email);
+  expect(readStorage()).not.toMatch(/secret-|ana-password/);
+});
+
+test('a restart keeps the theme and resets the sound', async () => {
+  const { app, restartApp } = await startSignedInApp();
+  app.dispatch(devicePreferencesChanged({ theme: 'light', sound: true }));
+
+  const reopened = await restartApp(app);
+
+  expect([selectTheme, selectSound].map(reopened.select)).toEqual(['light', false]);
+});
+
+test('signing out works offline', async () => {
+  const { server, app, restartApp } = await startSignedInApp();
+  server.down = true;
+
+  await app.dispatch(signOut());
+  const reopened = await restartApp(app);
+
+  expect(reopened.select(selectStage)).toBe('signedOut');
+});
+
+test('the cache outlasts offline restarts, even one in mid-request, and is refreshed on reconnecting', async () => {
+  const { server, app, restartApp } = await startSignedInApp();
+  server.down = true;
+  void refetchMe(app);
+  await expect.poll(() => server.getRequests('/me')).toHaveLength(2);
+
+  const second = await restartApp(app);
+  await refetchMe(second);
+  const third = await restartApp(second);
+  await refetchMe(third);
+  expect([selectStage, selectIsOnline].map(third.select)).toEqual(['member', false]);
+
+  server.down = false;
+  server.routes['/me'] = () => buildMe({ likesLeft: 7 });
+  third.dispatch(networkChanged(true));
+  await expect.poll(() => third.select(selectMe).likesLeft).toBe(7);
+});
+
+test('an edit’s reply is cached at once, and a slower, older /me does not undo it', async () => {
+  const { server, app } = await startSignedInApp();
+  const release = server.holdResponses('/me');
+  const older = refetchMe(app);
+  await expect.poll(() => server.getRequests('/me')).toHaveLength(2);
+
+  await app.dispatch(updateProfile.initiate({ body: { bio: 'New bio' } })).unwrap();
+  expect(app.select(selectMe).profile.bio).toBe('New bio');
+
+  release();
+  await older;
+  expect(app.select(selectMe).profile.bio).toBe('New bio');
+});
+
+test('a suspension announced by the server changes the stage', async () => {
+  const { server, app } = await startSignedInApp();
+  await refetchMe(app);
+  server.routes['/me'] = () => buildMe({ status: 'suspended' });
+
+  app.dispatch(serverEventReceived({ type: 'me.changed' }));
+
+  await expect.poll(() => app.select(selectStage)).toBe('suspended');
+});

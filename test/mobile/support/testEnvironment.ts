@@ -1,0 +1,30 @@
+import { userEvent } from '@testing-library/react-native';
+import { DeviceDateInput } from '@/services/core/DeviceDateInput';
+import { createFakeDevice } from '../../app-logic/support/fakeDevice';
+import { buildMe } from '../../app-logic/support/builders';
+import { createFakeCapture } from './capture';
+import { createFakeServer } from './fakeServer';
+import { createFakeNotices } from './notices';
+import { createFakeRealtime } from './realtime';
+import { createFakeReminders } from './reminders';
+import { createFakeSharing } from './sharing';
+
+/** Fake services and a fake server for one test. Pass `me: null` to start signed out. */
+export function createTestEnvironment({ me = buildMe(), handlers = {}, services = {} } = {}) {
+  return {
+    server: createFakeServer({ getMe: me, ...handlers }),
+    user: userEvent.setup(),
+    services: {
+      ...createFakeDevice({ signedIn: me !== null }),
+      apiUrl: 'http://server.invalid',
+      DateInput: DeviceDateInput,
+      capture: createFakeCapture(),
+      notices: createFakeNotices(),
+      realtime: createFakeRealtime(),
+      reminders: createFakeReminders(),
+      sharing: createFakeSharing(),
+      billing: null,
+      ...services,
+    },
+  };
+}
