@@ -23,3 +23,30 @@ export const setAccount = ({ db }, member, columns) =>
 
 export const setIntroStatus = ({ db }, member, status) =>
   db.updateTable('media').set({ status }).where('id', '=', member.videoId).execute();
+
+/** Rates a new date. It needs no swipes, so the rating's effect on Discover shows in isolation. */
+export async function addRating({ db, ctx }, rater, ratee, answer) {
+  const createdAt = ctx.clock.now();
+  const [userA, userB] = [rater.id, ratee.id].sort();
+  const match = await db
+    .insertInto('matches')
+    .values({ userA, userB, createdAt })
+    .onConflict((conflict) => conflict.columns(['userA', 'userB']).doUpdateSet({ createdAt }))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  const date = await db
+    .insertInto('dateEvents')
+    .values({
+      matchId: match.id,
+      createdBy: rater.id,
+      createdFor: ratee.id,
+      scheduledAt: createdAt,
+      createdAt,
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await db
+    .insertInto('dateRatings')
+    .values({ dateEventId: date.id, raterId: rater.id, rateeId: ratee.id, answer, createdAt })
+    .execute();
+}

@@ -1,6 +1,6 @@
 import { endpoints } from '@second-take/contract';
 import type { Feature } from '../../platform/feature';
-import { bestCandidates, stillCandidates } from './deck';
+import { loadDeck, recheckDeck } from './deck';
 import { assignInterestBits } from './interest-bits';
 import { forgetOldQuotas } from './like-quota';
 import { rewind } from './rewind';
@@ -11,9 +11,9 @@ export { likesLeft } from './like-quota';
 export const discovery: Feature = {
   prepare: assignInterestBits,
   routes({ ctx, route }) {
-    route(endpoints.discover, async ({ caller }) => ({ items: await bestCandidates(ctx, caller) }));
+    route(endpoints.discover, async ({ caller }) => ({ items: await loadDeck(ctx, caller) }));
     route(endpoints.recheckCards, async ({ caller, body }) => ({
-      items: await stillCandidates(ctx, caller, body.userIds),
+      items: await recheckDeck(ctx, caller, body.userIds),
     }));
     route(endpoints.swipe, ({ caller, body }) => swipe(ctx, caller, body));
     route(endpoints.rewind, ({ caller }) => rewind(ctx, caller));
