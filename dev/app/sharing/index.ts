@@ -1,3 +1,17 @@
 import type { Sharing } from '@/services/sharing/types';
 
-export const browserSharing: Sharing = {};
+/** Desktop browsers have no share sheet, so text is shown for copying and a file is downloaded. */
+export const browserSharing: Sharing = {
+  shareText(text) {
+    window.prompt('On a phone, this opens the share sheet with:', text);
+    return Promise.resolve();
+  },
+
+  shareFile({ fileName, mimeType, content }) {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
+    link.download = fileName;
+    link.click();
+    return Promise.resolve();
+  },
+};

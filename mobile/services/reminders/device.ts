@@ -1,3 +1,46 @@
+import {
+  cancelScheduledNotificationAsync,
+  getAllScheduledNotificationsAsync,
+  getPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+} from 'expo-notifications';
+import type { RatingReminder } from '@/utils/dates';
 import type { Reminders } from './types';
 
-export const deviceReminders: Reminders = {};
+const IDENTIFIER_PREFIX = 'rating-reminder:';
+
+async function cancelReminders() {
+  const identifiers = (await getAllScheduledNotificationsAsync())
+    .map(({ identifier }) => identifier)
+    .filter((identifier) => identifier.startsWith(IDENTIFIER_PREFIX));
+  await Promise.all(identifiers.map((identifier) => cancelScheduledNotificationAsync(identifier)));
+}
+
+const scheduleReminder = ({ dateId, matchId, dueAt }: RatingReminder) =>
+  scheduleNotificationAsync({
+    identifier: IDENTIFIER_PREFIX + dateId,
+    // The text appears on the lock screen, so it contains no name.
+    content: {
+      title: 'How was your date?',
+      body: 'Would you date them again? Your answer is private.',
+      data: { kind: 'rating_reminder', dateId, matchId },
+    },
+    trigger: { type: SchedulableTriggerInputTypes.DATE, date: dueAt },
+  });
+
+async function rescheduleReminders(reminders: RatingReminder[]) {
+  await cancelReminders();
+  const { granted } = await getPermissionsAsync();
+  if (granted) await Promise.all(reminders.map(scheduleReminder));
+}
+
+let previousUpdate: Promise<void> = Promise.resolve();
+
+export const deviceReminders: Reminders = {
+  // Updates are serialised, so that one in progress cannot schedule a reminder after a sign-out.
+  replaceReminders(reminders) {
+    previousUpdate = Promise.allSettled([previousUpdate]).then(() => rescheduleReminders(reminders));
+    return previousUpdate;
+  },
+};

@@ -1,2 +1,11 @@
-/** The system’s share sheet. */
-export type Sharing = object;
+interface SharedFile {
+  fileName: string;
+  mimeType: string;
+  content: string;
+}
+
+/** The system share sheet. Dismissing it is not an error. */
+export interface Sharing {
+  shareText: (text: string) => Promise<void>;
+  shareFile: (file: SharedFile) => Promise<void>;
+}

@@ -1,6 +1,36 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { PersistOptions } from '@/store/persistence';
+
+interface MutualYes {
+  dateId: string;
+  matchId: string;
+}
+
+interface DatesState {
+  pendingCelebrations: MutualYes[];
+  /** Deduplicates a mutual yes, which arrives as a response, a socket event and a notice. */
+  receivedDateIds: string[];
+}
+
+const initialState: DatesState = { pendingCelebrations: [], receivedDateIds: [] };
 
 export const datesPersistOptions: PersistOptions = { version: 1 };
 
-export const datesSlice = createSlice({ name: 'dates', initialState: {}, reducers: {} });
+export const datesSlice = createSlice({
+  name: 'dates',
+  initialState,
+  reducers: {
+    mutualYesReceived(state, { payload: { dateId, matchId } }: PayloadAction<MutualYes>) {
+      if (state.receivedDateIds.includes(dateId)) return;
+      state.receivedDateIds.push(dateId);
+      state.pendingCelebrations.push({ dateId, matchId });
+    },
+    celebrationShown(state, { payload }: PayloadAction<MutualYes>) {
+      state.pendingCelebrations = state.pendingCelebrations.filter(({ dateId }) => dateId !== payload.dateId);
+    },
+  },
+  selectors: { selectNextCelebration: ({ pendingCelebrations }) => pendingCelebrations[0] },
+});
+
+export const { mutualYesReceived, celebrationShown } = datesSlice.actions;
+export const { selectNextCelebration } = datesSlice.selectors;

@@ -8,6 +8,14 @@ function createMemoryStore(entries = {}) {
   };
 }
 
+function createFakeReminders() {
+  const fake = {
+    scheduled: [],
+    replaceReminders: async (reminders) => void (fake.scheduled = reminders),
+  };
+  return fake;
+}
+
 /** In-memory device services. Pass the same object to a second store to simulate a restart. */
 export function createFakeDevice({ signedIn = false } = {}) {
   const tokens = JSON.stringify({ accessToken: 'access', refreshToken: 'refresh' });
@@ -15,6 +23,7 @@ export function createFakeDevice({ signedIn = false } = {}) {
   return {
     storage: createMemoryStore(),
     secureStorage: createMemoryStore(signedIn ? { 'second-take.tokens': tokens } : {}),
+    reminders: createFakeReminders(),
     subscribeToNetwork(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

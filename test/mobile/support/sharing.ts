@@ -1,1 +1,4 @@
-export const createFakeSharing = () => ({});
+export const createFakeSharing = () => ({
+  shareText: jest.fn().mockResolvedValue(undefined),
+  shareFile: jest.fn().mockResolvedValue(undefined),
+});

@@ -6,7 +6,6 @@ import { createFakeCapture } from './capture';
 import { createFakeServer } from './fakeServer';
 import { createFakeNotices } from './notices';
 import { createFakeRealtime } from './realtime';
-import { createFakeReminders } from './reminders';
 import { createFakeSharing } from './sharing';
 
 /** Fake services and a fake server for one test. Pass `me: null` to start signed out. */
@@ -21,7 +20,6 @@ export function createTestEnvironment({ me = buildMe(), handlers = {}, services 
       capture: createFakeCapture(),
       notices: createFakeNotices(),
       realtime: createFakeRealtime(),
-      reminders: createFakeReminders(),
       sharing: createFakeSharing(),
       billing: null,
       ...services,

@@ -1,0 +1,35 @@
+import type { DateEvent } from '@second-take/contract';
+import { Avatar, Group, Row, Section } from '@/components/ui';
+import { useDatesToRate } from '@/hooks/dates/useDatesToRate';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useNow } from '@/hooks/useNow';
+import { formatMemberName } from '@/utils/memberName';
+import { formatDay } from '@/utils/time';
+
+function DateToRateRow({ date }: { date: DateEvent }) {
+  const navigation = useAppNavigation();
+  const now = useNow();
+  return (
+    <Row
+      leading={<Avatar photo={undefined} size={40} />}
+      label={`How was it with ${formatMemberName(date.withName)}?`}
+      detail={`${formatDay(date.scheduledAt, now)} · Only you see your answer`}
+      onPress={() => navigation.navigate('RateDate', { dateId: date.id, matchId: date.matchId })}
+    />
+  );
+}
+
+/** A section of the Chats tab. Renders nothing when no date awaits a rating. */
+export function DatesToRate() {
+  const dates = useDatesToRate();
+  if (dates.length === 0) return null;
+  return (
+    <Section label="Dates to rate">
+      <Group>
+        {dates.map((date) => (
+          <DateToRateRow key={date.id} date={date} />
+        ))}
+      </Group>
+    </Section>
+  );
+}
