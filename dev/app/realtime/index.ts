@@ -1,3 +1,7 @@
-import type { Realtime } from '@/services/realtime/types';
+import { createSocketClient } from '@/services/realtime/socketClient';
+import { createWebSocketTransport } from '@/services/realtime/webSocketTransport';
 
-export const browserRealtime: Realtime = {};
+// A browser cannot set handshake headers, so the token is sent as a subprotocol.
+const openWebSocket = (url: string, accessToken: string) => new WebSocket(url, ['bearer', accessToken]);
+
+export const browserRealtime = createSocketClient(createWebSocketTransport(openWebSocket));
