@@ -52,7 +52,7 @@ export const ServerEvent = z.discriminatedUnion('type', [
   event('notice.new', { notice: Notice }),
   // Something in `GET /me` changed without this device asking.
   event('me.changed', {}),
-  // A cached deck may hold a card that it should not. Names nobody, so a block stays private.
+  // Sent to all devices of a member who blocked someone, so that they recheck their cached decks.
   event('deck.stale', {}),
   event('pong', {}),
   event('error', { error: Problem }),

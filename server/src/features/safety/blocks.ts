@@ -7,7 +7,7 @@ import { requireSubject } from './subject';
 
 const PAGE_SIZE = 50;
 
-export function block(ctx: Context, blockerId: string, userId: string): Promise<void> {
+export function blockMember(ctx: Context, blockerId: string, userId: string): Promise<void> {
   return inTransaction(ctx, async (tx) => {
     const { accountId: blockedId, profile } = await requireSubject(tx, blockerId, userId);
     await lockPair(tx, blockerId, blockedId);
@@ -26,7 +26,8 @@ export function block(ctx: Context, blockerId: string, userId: string): Promise<
       .onConflict((conflict) => conflict.doNothing())
       .execute();
     await endMatchForBlock(tx, blockerId, blockedId);
-    tx.signal({ type: 'event', to: [blockerId, blockedId], event: { type: 'deck.stale' } });
+    // Not sent to `blockedId`, who could otherwise distinguish a block from an unmatch.
+    tx.signal({ type: 'event', to: [blockerId], event: { type: 'deck.stale' } });
   });
 }
 

@@ -1,6 +1,6 @@
 import { endpoints } from '@second-take/contract';
 import type { Feature } from '../../platform/feature';
-import { block, listBlocks, unblock } from './blocks';
+import { blockMember, listBlocks, unblock } from './blocks';
 import { forgetClosedReports } from './evidence';
 import { fileReport } from './reports';
 
@@ -9,7 +9,7 @@ export { lockMember, reviewHold, tellMember } from './hold';
 
 export const safety: Feature = {
   routes({ ctx, route }) {
-    route(endpoints.block, ({ caller, body }) => block(ctx, caller.id, body.userId));
+    route(endpoints.block, ({ caller, body }) => blockMember(ctx, caller.id, body.userId));
     route(endpoints.listBlocks, ({ caller, query }) => listBlocks(ctx, caller.id, query.cursor));
     route(endpoints.unblock, ({ caller, params }) => unblock(ctx, caller.id, params.userId));
     route(endpoints.report, ({ caller, body }) => fileReport(ctx, caller.id, body));
