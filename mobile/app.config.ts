@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
 
 const APP_ID = 'app.secondtake';
 const BLACK = '#000000';
@@ -9,7 +10,15 @@ const capturePermissions = {
   microphonePermission: 'Second Take uses your microphone so that people can hear your intro.',
 };
 
-export const createAppConfig = (imageDirectory: string): ExpoConfig => ({
+/** The UI is English only. Without this, Android mirrors its layout under a right-to-left system language. */
+const withLeftToRightLayout = (config: ExpoConfig): ExpoConfig =>
+  withAndroidManifest(config, (manifestConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
+    application.$['android:supportsRtl'] = 'false';
+    return manifestConfig;
+  });
+
+const createBaseConfig = (imageDirectory: string): ExpoConfig => ({
   name: 'Second Take',
   slug: 'second-take',
   version: '0.1.0',
@@ -59,6 +68,9 @@ export const createAppConfig = (imageDirectory: string): ExpoConfig => ({
     '@react-native-community/datetimepicker',
   ],
 });
+
+export const createAppConfig = (imageDirectory: string): ExpoConfig =>
+  withLeftToRightLayout(createBaseConfig(imageDirectory));
 
 export default function createReleaseConfig(): ExpoConfig {
   const hasApiUrl = /^https?:\/\/\S+$/.test(process.env.EXPO_PUBLIC_API_URL ?? '');

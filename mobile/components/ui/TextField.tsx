@@ -11,7 +11,8 @@ const NO_AUTOCORRECT = { autoCapitalize: 'none', autoCorrect: false } as const;
 
 const KINDS = {
   text: {},
-  email: { ...NO_AUTOCORRECT, inputMode: 'email', autoComplete: 'email' },
+  // The `username` content type pairs this field with the password in iOS Password AutoFill.
+  email: { ...NO_AUTOCORRECT, inputMode: 'email', autoComplete: 'email', textContentType: 'username' },
   password: NO_AUTOCORRECT,
   search: { ...NO_AUTOCORRECT, enterKeyHint: 'search' },
 } satisfies Record<string, TextInputProps>;

@@ -4,6 +4,9 @@ import { Keyboard, Platform, TouchableOpacity } from 'react-native';
 import { formatWallClock, fromWallClock, toWallClock } from '@/utils/wallClock';
 import type { DateInputProps } from './types';
 
+// With `maximumDate` and no `minimumDate`, the Android picker clamps every selection to 1970 or later.
+const MIN_VALUE = '1900-01-01';
+
 export function DeviceDateInput({
   label,
   mode,
@@ -18,6 +21,7 @@ export function DeviceDateInput({
   const pickerValue = value || (initialPickerValue ?? toWallClock(new Date(), mode));
   const range = {
     value: fromWallClock(pickerValue),
+    minimumDate: fromWallClock(MIN_VALUE),
     maximumDate: maxValue ? fromWallClock(maxValue) : undefined,
   };
   const handleValueChange = (_: unknown, picked: Date) => onChange(toWallClock(picked, mode));
