@@ -1,9 +1,9 @@
 import type { MediaAdapters, MediaStore } from '../platform/media-ports';
-import { Darkroom } from './darkroom/darkroom';
 import { diskStore } from './disk-store';
 import { inspectVideo } from './ffmpeg/probe';
 import { inspectPhoto } from './photos/inspect';
 import { s3Store } from './s3-store';
+import { MediaSubprocess } from './subprocess/media-subprocess';
 
 interface StoreSettings {
   MEDIA_DIR?: string;
@@ -17,21 +17,23 @@ function storeFor({ MEDIA_DIR, MEDIA_S3_URL }: StoreSettings): MediaStore {
 }
 
 export function mediaAdapters(settings: StoreSettings, mediaStore = storeFor(settings)): MediaAdapters {
-  const darkroom = new Darkroom();
+  const subprocess = new MediaSubprocess();
   return {
     mediaStore,
-    faceDetector: { findFace: (file) => darkroom.run('findFace', file) },
+    faceDetector: { findFace: (file) => subprocess.runTask('findFace', file) },
     mediaProcessor: {
       async inspect(kind, file) {
         await (kind === 'photo' ? inspectPhoto(file) : inspectVideo(file));
       },
-      renderIntro: (...task) => darkroom.run('renderIntro', ...task),
-      async renderPhoto(file, outputFolder) {
+      renderIntro: (...task) => subprocess.runTask('renderIntro', ...task),
+      async renderPhoto(file, outputDirectory) {
         const { isHeic } = await inspectPhoto(file);
-        if (!isHeic) return darkroom.run('renderPhoto', file, outputFolder);
-        // The HEIC decoder blocks for seconds and never gives its memory back, so it gets a process of its own.
-        const single = new Darkroom();
-        return single.run('renderPhoto', file, outputFolder).finally(() => single.close());
+        if (!isHeic) return subprocess.runTask('renderPhoto', file, outputDirectory);
+        // The HEIC decoder blocks for seconds and never releases its memory, so it gets a process of its own.
+        const heicSubprocess = new MediaSubprocess();
+        return heicSubprocess
+          .runTask('renderPhoto', file, outputDirectory)
+          .finally(() => heicSubprocess.close());
       },
     },
   };

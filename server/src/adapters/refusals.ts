@@ -9,4 +9,6 @@ const MESSAGES = {
   too_slow: 'That video takes too long to process. Record a new one, or pick another.',
 };
 
-export const refusal = (code: keyof typeof MESSAGES) => new UnusableMedia({ code, message: MESSAGES[code] });
+/** `cause` is the decoder's own diagnostic. It is logged, and never sent to the member. */
+export const createRefusal = (code: keyof typeof MESSAGES, cause?: unknown) =>
+  new UnusableMedia({ code, message: MESSAGES[code] }, { cause });

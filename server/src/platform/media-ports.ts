@@ -26,10 +26,13 @@ export interface FaceDetector {
   findFace(file: string): Promise<FocalPoint | null>;
 }
 
-/** A fault of the file itself, which trying again cannot mend. */
+/** A permanent error: the file itself is invalid, so a retry cannot succeed. */
 export class UnusableMedia extends Error {
-  constructor(readonly failure: MediaFailure) {
-    super(failure.message);
+  constructor(
+    readonly failure: MediaFailure,
+    options?: ErrorOptions,
+  ) {
+    super(failure.message, options);
   }
 }
 

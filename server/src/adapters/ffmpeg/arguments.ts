@@ -1,14 +1,14 @@
 import { MAX_HOLD_SEC, type Clip, type IntroPlan } from './clip';
 import { needsColourTable } from './colour-table';
 
-/** Relative to the folder that ffmpeg runs in, so that no path needs escaping inside a filter. */
+/** Relative to ffmpeg's working directory, so that no path needs escaping inside a filter. */
 export const FILES = { colourTable: 'colour.cube', intro: 'intro.mp4' };
 
 const MAX_DECODED_PIXELS = 4096 * 2560;
 const TARGET_LUFS = -16;
 /** More than this would only turn a quiet room into hiss. */
 const MAX_GAIN_DB = 30;
-const MONO = 'aformat=sample_fmts=fltp:channel_layouts=mono:sample_rates=44100|48000';
+const MONO = 'aformat=sample_fmts=fltp:channel_layouts=mono:sample_rates=48000';
 
 const MATRICES: Record<string, string | undefined> = {
   bt709: 'bt709',
@@ -18,43 +18,48 @@ const MATRICES: Record<string, string | undefined> = {
   bt2020c: 'bt2020',
 };
 
-const options = (values: Record<string, string | number>) =>
+const toArguments = (values: Record<string, string | number>) =>
   Object.entries(values).flatMap(([name, value]) => [`-${name}`, String(value)]);
 
-/** Without these limits, a playlist dressed as a video could make ffmpeg read other files or addresses. */
-const confinedInput = (file: string) =>
-  options({
+/** Without these limits, a playlist uploaded as a video could make ffmpeg read other files or URLs. */
+const buildConfinedInput = (file: string) =>
+  toArguments({
     protocol_whitelist: 'file',
     format_whitelist: 'mov,matroska',
     max_pixels: MAX_DECODED_PIXELS,
     i: `file:${file}`,
   });
 
-const cutInput = (file: string, { startSec, durationSec }: IntroPlan) => [
-  ...['-nostdin', '-hide_banner', '-nostats'],
-  ...options({ ...(startSec > 0 && { ss: startSec.toFixed(3) }), t: durationSec.toFixed(3) }),
-  ...confinedInput(file),
+const buildCutInput = (file: string, { startSec, durationSec }: IntroPlan) => [
+  ...['-nostdin', '-nostats', '-v', 'error'],
+  ...toArguments({ ...(startSec > 0 && { ss: startSec.toFixed(3) }), t: durationSec.toFixed(3) }),
+  ...buildConfinedInput(file),
 ];
 
-export function probeArguments(file: string, depth: 'headers' | 'packets'): string[] {
+export function buildProbeArguments(file: string, depth: 'headers' | 'packets'): string[] {
   const packets = depth === 'packets' ? ':packet=stream_index,pts_time,duration_time,flags' : '';
   return [
     '-show_streams',
-    ...options({ v: 'error', of: 'json=compact=1', show_entries: `format=start_time${packets}` }),
-    ...confinedInput(file),
+    ...toArguments({ v: 'error', of: 'json=compact=1', show_entries: `format=start_time${packets}` }),
+    ...buildConfinedInput(file),
   ];
 }
 
-export function loudnessArguments(file: string, audioStream: number, plan: IntroPlan): string[] {
+/**
+ * Prints the running integrated loudness to stdout. The filter's own summary needs the `info` log level, at
+ * which ffmpeg also prints the input's GPS tags, and a failure would copy them into the server's log.
+ */
+export function buildLoudnessArguments(file: string, audioStream: number, plan: IntroPlan): string[] {
+  const filters = `${MONO},ebur128=metadata=1,ametadata=print:key=lavfi.r128.I:file=-`;
   return [
-    ...cutInput(file, plan),
-    ...options({ map: `0:${audioStream}`, af: `${MONO},ebur128=framelog=verbose`, f: 'null' }),
+    ...buildCutInput(file, plan),
+    ...toArguments({ map: `0:${audioStream}`, af: filters, f: 'null' }),
     '-',
   ];
 }
 
 /** The rate is set before scaling and the colour changed after it, so each step has the least to do. */
-function pictureFilters({ colour, ...source }: Clip, { width, height, frameRate }: IntroPlan): string {
+function buildVideoFilters({ colour, ...source }: Clip, { width, height, frameRate }: IntroPlan): string {
   // What players assume for a file that declares no matrix.
   const assumedMatrix = Math.min(source.width, source.height) >= 720 ? 'bt709' : 'bt601';
   const from = `in_range=${colour.range === 'pc' ? 'pc' : 'tv'}:in_color_matrix=${MATRICES[colour.matrix ?? ''] ?? assumedMatrix}`;
@@ -71,9 +76,9 @@ function pictureFilters({ colour, ...source }: Clip, { width, height, frameRate 
   ].join(',');
 }
 
-function soundOptions(audioStream: number, loudnessLufs: number): string[] {
+function buildAudioOutput(audioStream: number, loudnessLufs: number): string[] {
   const gainDb = Math.min(TARGET_LUFS - loudnessLufs, MAX_GAIN_DB);
-  return options({
+  return toArguments({
     map: `0:${audioStream}`,
     af: `aresample=async=1:first_pts=0,${MONO},volume=${gainDb.toFixed(1)}dB,alimiter=limit=0.84:level=0`,
     'c:a': 'aac',
@@ -83,7 +88,7 @@ function soundOptions(audioStream: number, loudnessLufs: number): string[] {
 }
 
 /** Writes the intro, and prints its frames at 0 s and 1 s as raw RGB for the poster. */
-export function transcodeArguments(
+export function buildTranscodeArguments(
   file: string,
   clip: Clip,
   plan: IntroPlan,
@@ -91,28 +96,28 @@ export function transcodeArguments(
 ): string[] {
   const stills = `trim=end_frame=${plan.frameRate + 1},framestep=${plan.frameRate},scale=in_color_matrix=bt709:flags=accurate_rnd+full_chroma_int,format=rgb24`;
   return [
-    ...options({ v: 'error', progress: 'pipe:2', filter_complex_threads: 1, threads: 2 }),
-    ...cutInput(file, plan),
-    ...options({
-      filter_complex: `[0:${clip.videoStream}]${pictureFilters(clip, plan)},split[intro][copy];[copy]${stills}[stills]`,
+    ...toArguments({ progress: 'pipe:2', filter_complex_threads: 1, threads: 2 }),
+    ...buildCutInput(file, plan),
+    ...toArguments({
+      filter_complex: `[0:${clip.videoStream}]${buildVideoFilters(clip, plan)},split[intro][copy];[copy]${stills}[stills]`,
     }),
-    ...options({
+    ...toArguments({
       map: '[intro]',
       'c:v': 'libx264',
       threads: 2,
       preset: 'veryfast',
       crf: 22,
       'rc-lookahead': 30,
-      // With the sound, even a 15 s clip that drains the whole buffer stays under 1.4 Mbit/s.
+      // With the audio, even a 15 s clip that drains the whole buffer stays under 1.4 Mbit/s.
       maxrate: '1200k',
       bufsize: '1800k',
-      // Drops the SEI units, where encoders keep their notes.
+      // Removes the SEI units, which hold encoder metadata.
       'bsf:v': 'filter_units=remove_types=6',
     }),
     ...(clip.audioStream === null || loudnessLufs === null
       ? []
-      : soundOptions(clip.audioStream, loudnessLufs)),
-    ...options({
+      : buildAudioOutput(clip.audioStream, loudnessLufs)),
+    ...toArguments({
       t: plan.durationSec.toFixed(3),
       map_metadata: -1,
       map_chapters: -1,
@@ -121,7 +126,7 @@ export function transcodeArguments(
       movflags: '+faststart',
     }),
     FILES.intro,
-    ...options({ map: '[stills]', 'frames:v': 2, f: 'rawvideo' }),
+    ...toArguments({ map: '[stills]', 'frames:v': 2, f: 'rawvideo' }),
     'pipe:1',
   ];
 }

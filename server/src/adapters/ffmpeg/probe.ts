@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { refusal } from '../refusals';
+import { createRefusal } from '../refusals';
 import { kindBySignature } from '../signature';
-import { probeArguments } from './arguments';
+import { buildProbeArguments } from './arguments';
 import type { Clip } from './clip';
-import { runTool } from './run';
+import { PIXEL_LIMIT_ERROR, runTool } from './run';
 
 const FOUR_K = { side: 4096, pixels: 4096 * 2304 };
 const CUT_SHORT = /partial file|File ended prematurely/;
@@ -42,19 +42,19 @@ type Report = z.infer<typeof Report>;
 type Stream = Report['streams'][number];
 
 async function probe(file: string, depth: 'headers' | 'packets') {
-  if ((await kindBySignature(file)) !== 'video') throw refusal('not_a_video');
-  const { output, log } = await runTool('ffprobe', probeArguments(file, depth));
-  if (log.includes('exceeds specified max pixel count')) throw refusal('over_4k');
-  if (CUT_SHORT.test(log)) throw refusal('damaged');
+  if ((await kindBySignature(file)) !== 'video') throw createRefusal('not_a_video');
+  const { output, log } = await runTool('ffprobe', buildProbeArguments(file, depth));
+  if (log.includes(PIXEL_LIMIT_ERROR)) throw createRefusal('over_4k');
+  if (CUT_SHORT.test(log)) throw createRefusal('damaged');
 
   const report = Report.parse(JSON.parse(output.toString()));
   const video = report.streams.find(
     (stream) => stream.codec_type === 'video' && !stream.disposition.attached_pic,
   );
-  if (!video?.codec_name) throw refusal('not_a_video');
+  if (!video?.codec_name) throw createRefusal('not_a_video');
   const { width, height } = video;
-  if (width === 0 || height === 0) throw refusal('damaged');
-  if (Math.max(width, height) > FOUR_K.side || width * height > FOUR_K.pixels) throw refusal('over_4k');
+  if (width === 0 || height === 0) throw createRefusal('damaged');
+  if (Math.max(width, height) > FOUR_K.side || width * height > FOUR_K.pixels) throw createRefusal('over_4k');
   return { report, video };
 }
 
@@ -97,7 +97,7 @@ export async function measureClip(file: string): Promise<Clip> {
   // An iPhone 16 adds a spatial track that ffmpeg cannot decode.
   const audio = report.streams.find(({ codec_name = '' }) => DECODABLE_SOUND.test(codec_name));
   const picture = timingOf(video, report);
-  if (picture.missingSec > 1) throw refusal('damaged');
+  if (picture.missingSec > 1) throw createRefusal('damaged');
   const soundEndSec = audio ? timingOf(audio, report).endSec : 0;
 
   return {

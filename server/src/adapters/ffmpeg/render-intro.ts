@@ -3,8 +3,8 @@ import { join } from 'node:path';
 import { toTenths } from '@second-take/contract';
 import type { Cut, Rendition } from '../../platform/media-ports';
 import { thumbhashOf, writeWebp, type Pixels } from '../photos/pixels';
-import { refusal } from '../refusals';
-import { FILES, loudnessArguments, transcodeArguments } from './arguments';
+import { createRefusal } from '../refusals';
+import { FILES, buildLoudnessArguments, buildTranscodeArguments } from './arguments';
 import { MAX_HOLD_SEC, planIntro, type Clip, type IntroPlan } from './clip';
 import { colourTable, needsColourTable } from './colour-table';
 import { measureClip } from './probe';
@@ -13,7 +13,7 @@ import { runTool } from './run';
 const SILENCE_LUFS = -70;
 const POSTER_LONG_SIDE = 1280;
 
-const lastFigure = (log: string, pattern: RegExp) => Number([...log.matchAll(pattern)].at(-1)?.[1]);
+const parseLastNumber = (text: string, pattern: RegExp) => Number([...text.matchAll(pattern)].at(-1)?.[1]);
 
 /** Null when the kept part is silent. */
 async function measureLoudness(
@@ -22,8 +22,8 @@ async function measureLoudness(
   plan: IntroPlan,
 ): Promise<number | null> {
   if (audioStream === null || soundEndSec <= plan.startSec) return null;
-  const { log } = await runTool('ffmpeg', loudnessArguments(file, audioStream, plan));
-  const loudness = lastFigure(log, /^ +I: +(\S+) LUFS$/gm);
+  const { output } = await runTool('ffmpeg', buildLoudnessArguments(file, audioStream, plan));
+  const loudness = parseLastNumber(output.toString(), /^lavfi\.r128\.I=(\S+)$/gm);
   return loudness > SILENCE_LUFS ? loudness : null;
 }
 
@@ -43,27 +43,27 @@ function choosePoster(stills: Buffer, { width, height }: IntroPlan): Pixels {
   };
 }
 
-export async function renderIntro(file: string, outputFolder: string, cut: Cut): Promise<Rendition> {
+export async function renderIntro(file: string, outputDirectory: string, cut: Cut): Promise<Rendition> {
   const clip = await measureClip(file);
   const plan = planIntro(clip, cut);
   const loudness = await measureLoudness(file, clip, plan);
   if (needsColourTable(clip.colour))
-    await writeFile(join(outputFolder, FILES.colourTable), colourTable(clip.colour));
+    await writeFile(join(outputDirectory, FILES.colourTable), colourTable(clip.colour));
 
   const { output, log } = await runTool(
     'ffmpeg',
-    transcodeArguments(file, clip, plan, loudness),
-    outputFolder,
+    buildTranscodeArguments(file, clip, plan, loudness),
+    outputDirectory,
   );
   // ffmpeg also reports success when it could decode only the first part of a file.
-  const isWhole = lastFigure(log, /^frame=(\d+)$/gm) / plan.frameRate >= plan.durationSec - MAX_HOLD_SEC;
-  if (!isWhole) throw refusal('damaged');
+  const isWhole = parseLastNumber(log, /^frame=(\d+)$/gm) / plan.frameRate >= plan.durationSec - MAX_HOLD_SEC;
+  if (!isWhole) throw createRefusal('damaged');
 
   const poster = choosePoster(output, plan);
-  const previewFile = join(outputFolder, 'poster.webp');
+  const previewFile = join(outputDirectory, 'poster.webp');
   await writeWebp(poster, POSTER_LONG_SIDE, previewFile);
   return {
-    mainFile: join(outputFolder, FILES.intro),
+    mainFile: join(outputDirectory, FILES.intro),
     previewFile,
     width: plan.width,
     height: plan.height,

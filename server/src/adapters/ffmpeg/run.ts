@@ -1,10 +1,12 @@
 import { execFile, type ChildProcess } from 'node:child_process';
-import { refusal } from '../refusals';
+import { createRefusal } from '../refusals';
 
-const TIME_LIMIT_MS = { ffprobe: 60_000, ffmpeg: 10 * 60_000 };
+const TIMEOUT_MS = { ffprobe: 60_000, ffmpeg: 10 * 60_000 };
 const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
+const LOG_TAIL_LENGTH = 2000;
+export const PIXEL_LIMIT_ERROR = 'exceeds specified max pixel count';
 const EXIT_ON_SIGNAL = 255;
-const MACHINE_FAULT =
+const SYSTEM_ERROR =
   /No space left|Disk quota|Cannot allocate memory|Resource temporarily|No such file|Unknown encoder|No such filter/;
 
 const running = new Set<ChildProcess>();
@@ -13,9 +15,9 @@ export function killRunningTools(): void {
   for (const child of running) child.kill('SIGKILL');
 }
 
-/** Rejects with a refusal when the tool gave up on the file, and with a plain error when the machine is at fault. */
+/** Rejects with `UnusableMedia` when the input file is the cause, and with a retryable error otherwise. */
 export function runTool(
-  tool: keyof typeof TIME_LIMIT_MS,
+  tool: keyof typeof TIMEOUT_MS,
   args: string[],
   cwd?: string,
 ): Promise<{ output: Buffer; log: string }> {
@@ -27,17 +29,23 @@ export function runTool(
         cwd,
         encoding: 'buffer',
         maxBuffer: MAX_OUTPUT_BYTES,
-        timeout: TIME_LIMIT_MS[tool],
+        timeout: TIMEOUT_MS[tool],
         killSignal: 'SIGKILL',
       },
       (error: (Error & { code?: unknown }) | null, output, stderr) => {
         running.delete(child);
         const log = stderr.toString();
         if (!error) resolve({ output, log });
-        else if (child.killed) reject(refusal('too_slow'));
-        else if (typeof error.code !== 'number' || error.code === EXIT_ON_SIGNAL || MACHINE_FAULT.test(log))
+        else if (child.killed) reject(createRefusal('too_slow'));
+        else if (typeof error.code !== 'number' || error.code === EXIT_ON_SIGNAL || SYSTEM_ERROR.test(log))
           reject(error);
-        else reject(refusal('damaged'));
+        else
+          reject(
+            createRefusal(
+              log.includes(PIXEL_LIMIT_ERROR) ? 'over_4k' : 'damaged',
+              log.slice(-LOG_TAIL_LENGTH),
+            ),
+          );
       },
     );
     running.add(child);

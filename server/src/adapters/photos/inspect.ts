@@ -1,19 +1,19 @@
 import sharp from 'sharp';
-import { refusal } from '../refusals';
+import { createRefusal } from '../refusals';
 import { kindBySignature } from '../signature';
 
 const MAX_PIXELS = 110_000_000;
 
 export function requireSaneSize({ width, height }: { width: number; height: number }): void {
-  if (width * height > MAX_PIXELS) throw refusal('too_many_pixels');
+  if (width * height > MAX_PIXELS) throw createRefusal('too_many_pixels');
 }
 
-export function refuseAsDamaged(): never {
-  throw refusal('damaged');
+export function refuseAsDamaged(cause?: unknown): never {
+  throw createRefusal('damaged', cause);
 }
 
 export async function inspectPhoto(file: string): Promise<{ isHeic: boolean; profile?: Buffer }> {
-  if ((await kindBySignature(file)) !== 'photo') throw refusal('not_a_photo');
+  if ((await kindBySignature(file)) !== 'photo') throw createRefusal('not_a_photo');
   const header = await sharp(file, { limitInputPixels: false, failOn: 'error' })
     .metadata()
     .catch(refuseAsDamaged);

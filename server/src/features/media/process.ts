@@ -67,7 +67,10 @@ export async function processUpload(ctx: Context, job: PgBoss.JobWithMetadata): 
     .executeTakeFirst();
   if (row?.status === 'uploading' && !row.removedAt) {
     const outcome = await withScratchFolder((folder) => render(ctx, row, folder)).catch((err: unknown) => {
-      if (err instanceof UnusableMedia) return failedWith(err.failure);
+      if (err instanceof UnusableMedia) {
+        ctx.log.info({ mediaId: row.id, failureCode: err.failure.code, cause: err.cause }, 'upload rejected');
+        return failedWith(err.failure);
+      }
       if (job.retryCount < job.retryLimit) throw err;
       ctx.log.error({ err, mediaId: row.id }, 'gave up processing an upload');
       return GAVE_UP;

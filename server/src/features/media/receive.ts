@@ -1,4 +1,5 @@
 import { writeFile } from 'node:fs/promises';
+import type { Multipart } from '@fastify/multipart';
 import { endpoints, LIMITS, type MediaKind } from '@second-take/contract';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../../platform/context';
@@ -7,57 +8,79 @@ import { MINUTE } from '../../platform/time';
 import { badFile, storageDown } from './refusals';
 
 const MAX_BYTES = { photo: LIMITS.photoBytes, video: LIMITS.videoBytes };
-const FORM_ALLOWANCE_BYTES = 64 * 1024;
+const FORM_OVERHEAD_BYTES = 64 * 1024;
 const FORM_LIMITS = { files: 1, fields: 16, fieldSize: 1024, fileSize: LIMITS.videoBytes + 1 };
-const STALL_MS = MINUTE;
+const IDLE_TIMEOUT_MS = MINUTE;
 
-function tooLarge(kind: MediaKind): Refusal {
+function refuseAsTooLarge(kind: MediaKind): never {
   const advice =
     kind === 'photo' ? 'Choose a smaller one.' : 'Choose a shorter one, or record one in the app.';
-  return new Refusal('too_large', `That ${kind} is over ${MAX_BYTES[kind] / 1024 ** 2} MB. ${advice}`, {
+  throw new Refusal('too_large', `That ${kind} is over ${MAX_BYTES[kind] / 1024 ** 2} MB. ${advice}`, {
     field: 'file',
   });
 }
 
-const brokeOff = () => badFile('The upload broke off before it was complete. Please try again.');
-
-async function* withinLimits(chunks: AsyncIterable<Buffer>, kind: MediaKind) {
-  let bytes = 0;
-  for await (const chunk of chunks) {
-    bytes += chunk.length;
-    if (bytes > MAX_BYTES[kind]) throw tooLarge(kind);
-    yield chunk;
-  }
-  if (bytes === 0) throw badFile('That file is empty. Choose it again, or pick another.');
+function refuseUnreadableBody(error: unknown): never {
+  const hasSecondFile = (error as NodeJS.ErrnoException).code === 'FST_FILES_LIMIT';
+  throw badFile(
+    hasSecondFile
+      ? 'Send one file at a time.'
+      : 'The upload broke off before it was complete. Please try again.',
+  );
 }
 
-/** Reads the form up to where its file begins. */
+async function* enforceSizeLimits(chunks: AsyncIterable<Buffer>, kind: MediaKind) {
+  let byteCount = 0;
+  for await (const chunk of chunks) {
+    byteCount += chunk.length;
+    if (byteCount > MAX_BYTES[kind]) refuseAsTooLarge(kind);
+    yield chunk;
+  }
+  if (byteCount === 0) throw badFile('That file is empty. Choose it again, or pick another.');
+}
+
+async function readNextPart(parts: AsyncIterator<Multipart>): Promise<Multipart | null> {
+  const result = await parts.next().catch(refuseUnreadableBody);
+  return result.done ? null : result.value;
+}
+
+function parseForm(fields: Record<string, unknown>) {
+  const { data: form, error } = endpoints.uploadMedia.form.safeParse(fields);
+  if (form) return form;
+  const [issue] = error.issues;
+  throw new Refusal('invalid', issue?.message ?? error.message, { field: issue?.path.join('.') });
+}
+
+/** Reads the form up to the start of its file. */
 export async function openUpload(ctx: Context, request: FastifyRequest) {
   if (!request.isMultipart()) throw badFile('Send the file as multipart/form-data.');
-  request.raw.setTimeout(STALL_MS);
-  const part = await request.file({ limits: FORM_LIMITS }).catch(() => Promise.reject(brokeOff()));
-  if (!part) throw badFile('Attach a photo or a video.');
+  request.raw.setTimeout(IDLE_TIMEOUT_MS);
 
-  const fields = Object.entries(part.fields).map(([name, field]) => [
-    name,
-    field && 'value' in field ? field.value : null,
-  ]);
-  const { data: form, error } = endpoints.uploadMedia.form.safeParse(Object.fromEntries(fields));
-  if (!form) {
-    const [fault] = error.issues;
-    throw new Refusal('invalid', fault?.message ?? error.message, { field: fault?.path.join('.') });
+  const parts = request.parts({ limits: FORM_LIMITS });
+  const fields: Record<string, unknown> = {};
+  let part = await readNextPart(parts);
+  while (part?.type === 'field') {
+    fields[part.fieldname] = part.value;
+    part = await readNextPart(parts);
   }
+  if (!part) throw badFile('Attach a photo or a video.');
+  const { file } = part;
+  const form = parseForm(fields);
 
   return {
     form,
-    async saveAs(path: string): Promise<void> {
-      const announcedBytes = Number(request.headers['content-length']);
-      if (announcedBytes > MAX_BYTES[form.kind] + FORM_ALLOWANCE_BYTES) throw tooLarge(form.kind);
-      await writeFile(path, withinLimits(part.file, form.kind)).catch((fault: unknown) => {
-        if (fault instanceof Refusal) throw fault;
-        if ((fault as NodeJS.ErrnoException).syscall) storageDown(ctx, fault);
-        throw brokeOff();
+    async saveFile(path: string): Promise<void> {
+      const contentLength = Number(request.headers['content-length']);
+      if (contentLength > MAX_BYTES[form.kind] + FORM_OVERHEAD_BYTES) refuseAsTooLarge(form.kind);
+      await writeFile(path, enforceSizeLimits(file, form.kind)).catch((error: unknown) => {
+        if (error instanceof Refusal) throw error;
+        if ((error as NodeJS.ErrnoException).syscall) storageDown(ctx, error);
+        refuseUnreadableBody(error);
       });
+
+      // Ignoring a trailing `draft` or `endSec` would publish video that its owner has not previewed.
+      const field = (await readNextPart(parts))?.fieldname;
+      if (field) throw new Refusal('invalid', 'Send every other field before the file.', { field });
       request.raw.setTimeout(0);
     },
   };
@@ -65,7 +88,7 @@ export async function openUpload(ctx: Context, request: FastifyRequest) {
 
 export type Upload = Awaited<ReturnType<typeof openUpload>>;
 
-/** Phones and browsers read no answer until they have sent everything, so the rest is taken and dropped. */
-export function discardRest({ raw }: FastifyRequest): void {
+/** Phones and browsers read no response until they have sent the whole body, so the rest is discarded. */
+export function drainRequest({ raw }: FastifyRequest): void {
   raw.unpipe().resume();
 }

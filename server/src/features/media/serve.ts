@@ -28,11 +28,13 @@ function findViewable({ db }: Context, { mediaId, viewerId }: { mediaId: string;
     .executeTakeFirst();
 }
 
-/** Several ranges, or one that makes no sense, get the whole file, as HTTP allows. */
-function requestedRange(header: string | undefined, size: number) {
+/** Returns undefined, which selects the whole file, for a missing, malformed or multi-range `header`. */
+function parseRangeHeader(header: string | undefined, size: number) {
   if (!header || !/^bytes=(\d+-\d*|-\d+)$/.test(header)) return undefined;
   const ranges = parseRange(size, header);
-  return typeof ranges === 'number' ? UNSATISFIABLE : ranges[0];
+  if (typeof ranges !== 'number') return ranges[0];
+  // range-parser rejects a suffix that is longer than `size`; RFC 9110 defines it as the whole file.
+  return header.startsWith('bytes=-') ? undefined : UNSATISFIABLE;
 }
 
 export async function serveFile(ctx: Context, request: FastifyRequest, reply: FastifyReply) {
@@ -43,7 +45,7 @@ export async function serveFile(ctx: Context, request: FastifyRequest, reply: Fa
   const size = await ctx.mediaStore.sizeOf(key).catch((error: unknown) => storageDown(ctx, error));
   if (size === null) throw mediaGone();
 
-  const range = requestedRange(request.headers.range, size);
+  const range = parseRangeHeader(request.headers.range, size);
   if (range === UNSATISFIABLE) return reply.code(416).header('content-range', `bytes */${size}`).send();
   const body =
     request.method === 'HEAD'

@@ -13,7 +13,7 @@ import { publishing } from './arrange';
 import { keyOf } from './files';
 import { checkFilesLater, removeUnneededFiles } from './purge';
 import { PROCESSING } from './queues';
-import { discardRest, openUpload, type Upload } from './receive';
+import { drainRequest, openUpload, type Upload } from './receive';
 import { badFile, storageDown } from './refusals';
 import { keptMedia, mediaOf } from './rows';
 import { withScratchFolder } from './scratch';
@@ -52,7 +52,7 @@ function inspect({ mediaProcessor }: Context, kind: MediaKind, file: string): Pr
 function storeOriginal(ctx: Context, upload: Upload, media: NewMedia): Promise<void> {
   return withScratchFolder(async (folder) => {
     const file = join(folder, 'original');
-    await upload.saveAs(file);
+    await upload.saveFile(file);
     await inspect(ctx, media.kind, file);
     await checkFilesLater(ctx, media.storageKey);
     await ctx.mediaStore
@@ -104,6 +104,6 @@ export async function uploadMedia(ctx: Context, userId: string, request: Fastify
       throw error;
     });
   } finally {
-    discardRest(request);
+    drainRequest(request);
   }
 }

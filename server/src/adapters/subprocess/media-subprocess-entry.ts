@@ -11,33 +11,37 @@ import { renderPhoto } from '../photos/render-photo';
 const tasks = { findFace, renderIntro, renderPhoto };
 export type Tasks = typeof tasks;
 
-interface Order {
+interface TaskRequest {
   id: number;
   name: keyof Tasks;
   args: unknown[];
 }
 
-export interface Outcome {
+export interface TaskResponse {
   id: number;
   value?: unknown;
+  /** The thrown error with its stack and cause, as text. */
+  error?: string;
+  /** Set when the error was an `UnusableMedia`. */
   failure?: MediaFailure;
-  fault?: string;
 }
 
-async function perform({ id, name, args }: Order): Promise<Outcome> {
+async function runTask({ id, name, args }: TaskRequest): Promise<TaskResponse> {
   try {
     return { id, value: await (tasks[name] as (...args: unknown[]) => Promise<unknown>)(...args) };
   } catch (error) {
-    return error instanceof UnusableMedia ? { id, failure: error.failure } : { id, fault: inspect(error) };
+    return { id, error: inspect(error), failure: error instanceof UnusableMedia ? error.failure : undefined };
   }
 }
 
 setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 sharp.cache(false);
 
-process.on('message', (order: Order) => void perform(order).then((outcome) => process.send?.(outcome)));
+process.on('message', (request: TaskRequest) => {
+  void runTask(request).then((response) => process.send?.(response));
+});
 // The channel closes however the server ends, even by SIGKILL.
 process.on('disconnect', () => process.exit());
 process.on('exit', killRunningTools);
-// A signal to the whole group must not cut short the jobs that the server is draining.
+// A signal to the whole process group must not interrupt the jobs that the server is draining.
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);
