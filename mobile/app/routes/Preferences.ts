@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { PreferencesScreen as default } from '@/components/preferences/PreferencesScreen';

@@ -1,0 +1,62 @@
+import type { Photo as ProfilePhoto } from '@second-take/contract';
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+import { Photo } from '@/components/ui';
+import { VideoSurface, type VideoSurfaceProps } from './VideoSurface';
+
+const BACKDROP_BLUR_RADIUS = 30;
+
+interface IntroVideoProps extends Omit<VideoSurfaceProps, 'contentFit'> {
+  /** When false, only the poster is rendered and no player exists. */
+  shouldLoad: boolean;
+  hasFailed: boolean;
+  /** Replaces the video when `hasFailed`. */
+  fallbackPhoto?: ProfilePhoto;
+}
+
+/** Fills its parent with `intro`. A landscape video is shown whole, over its blurred poster. */
+export function IntroVideo({
+  intro,
+  shouldLoad,
+  hasFailed,
+  fallbackPhoto,
+  ...surfaceProps
+}: IntroVideoProps) {
+  const isLandscape = intro.width > intro.height;
+  return (
+    <View aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden">
+      <Image
+        source={intro.posterUrl}
+        accessibilityLabel=""
+        placeholder={intro.thumbhash ? { thumbhash: intro.thumbhash } : undefined}
+        placeholderContentFit="cover"
+        blurRadius={isLandscape ? BACKDROP_BLUR_RADIUS : 0}
+        style={StyleSheet.absoluteFill}
+      />
+      {isLandscape && (
+        <Image
+          source={intro.posterUrl}
+          accessibilityLabel=""
+          contentFit="contain"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {shouldLoad && !hasFailed && (
+        <VideoSurface
+          key={intro.url}
+          intro={intro}
+          contentFit={isLandscape ? 'contain' : 'cover'}
+          {...surfaceProps}
+        />
+      )}
+      {hasFailed && fallbackPhoto && (
+        <Photo
+          uri={fallbackPhoto.url}
+          thumbhash={fallbackPhoto.thumbhash}
+          focus={fallbackPhoto.focus}
+          className="absolute inset-0"
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import { Image } from 'expo-image';
+import { VideoView, type VideoPlayer } from 'expo-video';
+import { useImperativeHandle, useState, type Ref } from 'react';
+import { StyleSheet } from 'react-native';
+import { useIntroPlayer, type IntroPlayerOptions } from '@/hooks/video/useIntroPlayer';
+import type { PlayableIntro } from '@/utils/cards';
+import { BufferingIndicator } from './BufferingIndicator';
+
+export interface VideoSurfaceProps extends IntroPlayerOptions {
+  intro: PlayableIntro;
+  contentFit: 'cover' | 'contain';
+  playerRef?: Ref<VideoPlayer>;
+}
+
+/** Owns one native player. The poster covers it until playback has started and a frame is rendered. */
+export function VideoSurface({ intro, contentFit, playerRef, ...options }: VideoSurfaceProps) {
+  const { player, isBuffering } = useIntroPlayer(intro, options);
+  const [hasFirstFrame, setHasFirstFrame] = useState(false);
+  const [hasStarted, setHasStarted] = useState(options.isPlaying);
+  if (options.isPlaying && !hasStarted) setHasStarted(true);
+  useImperativeHandle(playerRef, () => player, [player]);
+
+  return (
+    <>
+      <VideoView
+        player={player}
+        contentFit={contentFit}
+        nativeControls={false}
+        allowsVideoFrameAnalysis={false}
+        playsInline
+        // Android's default SurfaceView cannot be rotated, clipped or overlapped.
+        surfaceType="textureView"
+        onFirstFrameRender={() => setHasFirstFrame(true)}
+        style={styles.fill}
+      />
+      {!(hasFirstFrame && hasStarted) && (
+        <Image source={intro.posterUrl} accessibilityLabel="" contentFit={contentFit} style={styles.fill} />
+      )}
+      {isBuffering && <BufferingIndicator />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { position: 'absolute', width: '100%', height: '100%' } });

@@ -1,0 +1,75 @@
+import { useEvent, useEventListener } from 'expo';
+import { useVideoPlayer, type TimeUpdateEventPayload, type VideoPlayer } from 'expo-video';
+import { useEffect, useLayoutEffect } from 'react';
+import type { PlayableIntro } from '@/utils/cards';
+
+export const PROGRESS_INTERVAL_SEC = 0.25;
+
+// A paused player buffers only enough to start at once, which leaves the bandwidth to the playing one.
+const FORWARD_BUFFER_SEC = { playing: 20, paused: 4 };
+
+export type PlaybackProgress = Pick<TimeUpdateEventPayload, 'currentTime' | 'bufferedPosition'>;
+
+export interface IntroPlayerOptions {
+  isPlaying: boolean;
+  isMuted: boolean;
+  /** Called every `PROGRESS_INTERVAL_SEC` while `isPlaying`. */
+  onProgress: (progress: PlaybackProgress) => void;
+  onError: () => void;
+}
+
+function configurePlayer(player: VideoPlayer, isPlaying: boolean, isMuted: boolean) {
+  player.loop = true;
+  // The iOS default stops audio from other apps even while the player is muted.
+  player.audioMixingMode = 'auto';
+  player.muted = isMuted;
+  player.timeUpdateEventInterval = isPlaying ? PROGRESS_INTERVAL_SEC : 0;
+  player.bufferOptions = {
+    preferredForwardBufferDuration: isPlaying ? FORWARD_BUFFER_SEC.playing : FORWARD_BUFFER_SEC.paused,
+  };
+}
+
+function seekIntoRange(player: VideoPlayer, { startSec, endSec }: NonNullable<PlayableIntro['range']>) {
+  // A seek can end slightly before its target.
+  const isBeforeRange = player.currentTime < startSec - PROGRESS_INTERVAL_SEC;
+  if (isBeforeRange || player.currentTime >= endSec) player.currentTime = startSec;
+}
+
+/** Stops the progress timer and cancels the download. */
+function unloadPlayer(player: VideoPlayer) {
+  player.timeUpdateEventInterval = 0;
+  // Synchronous, because `replaceAsync` could run after the player is released. A null source loads nothing.
+  player.replace(null, true);
+}
+
+/** A looping player for `url` that follows `isPlaying` and `isMuted`. */
+export function useIntroPlayer(
+  { url, range }: PlayableIntro,
+  { isPlaying, isMuted, onProgress, onError }: IntroPlayerOptions,
+) {
+  const player = useVideoPlayer({ uri: url, useCaching: url.startsWith('http') }, (newPlayer) =>
+    configurePlayer(newPlayer, false, isMuted),
+  );
+  const { status } = useEvent(player, 'statusChange', { status: player.status });
+
+  useEventListener(player, 'timeUpdate', ({ currentTime, bufferedPosition }) => {
+    if (range) seekIntoRange(player, range);
+    onProgress({ currentTime: Math.max(0, currentTime - (range?.startSec ?? 0)), bufferedPosition });
+  });
+  useEventListener(player, 'statusChange', (event) => {
+    if (event.status === 'error') onError();
+    if (event.status === 'readyToPlay' && range) seekIntoRange(player, range);
+  });
+
+  useLayoutEffect(() => {
+    if (!isPlaying) player.pause();
+    else if (status === 'readyToPlay') player.play();
+  }, [player, isPlaying, status]);
+
+  useEffect(() => configurePlayer(player, isPlaying, isMuted), [player, isPlaying, isMuted]);
+
+  // A layout effect is cleaned up before `useVideoPlayer` releases the player.
+  useLayoutEffect(() => () => unloadPlayer(player), [player]);
+
+  return { player, isBuffering: isPlaying && status !== 'readyToPlay' };
+}
