@@ -12,6 +12,7 @@ import { movableClock } from '../movable-clock';
 import type { Run } from '../runner/run';
 import { CAST } from './cast';
 import { enrol } from './enrol';
+import { playHistory } from './history';
 import { type DemoMember, emailOf } from './member';
 
 // This table exists only while seeding is under way, so an interrupted one is begun again.
@@ -49,7 +50,7 @@ async function startSeedingServer(settings: Settings, adapters: Adapters) {
 export async function seedIfEmpty(run: Run, settings: Settings, adapters: Adapters): Promise<void> {
   if (!(await needsSeeding(settings))) return;
   console.log(`Adding ${CAST.length} demo members. The first time, drawing them takes about a minute.`);
-  const { server, mailbox, stop } = await startSeedingServer(settings, adapters);
+  const { server, mailbox, clock, stop } = await startSeedingServer(settings, adapters);
   run.onStop(stop);
   const { ctx } = server;
 
@@ -65,6 +66,7 @@ export async function seedIfEmpty(run: Run, settings: Settings, adapters: Adapte
     }
   }
   await Promise.all(Array.from({ length: Math.min(availableParallelism() + 2, 8) }, enrolInTurn));
+  await playHistory(ctx, clock, members);
 
   await ctx.db.schema.dropTable(UNFINISHED).execute();
   await stop();
