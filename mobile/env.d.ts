@@ -6,3 +6,9 @@ declare namespace NodeJS {
     EXPO_PUBLIC_API_URL?: string;
   }
 }
+
+// Metro resolves an imported image to a numeric asset id.
+declare module '*.webp' {
+  const assetId: number;
+  export default assetId;
+}

@@ -1,15 +1,9 @@
-import Appearance from '@/app/routes/Appearance';
 import ChangePassword from '@/app/routes/ChangePassword';
 import DeleteAccount from '@/app/routes/DeleteAccount';
 import Legal from '@/app/routes/Legal';
 import { Stack } from '@/app/stack';
 
-export const settingsFlow = (
-  <Stack.Group>
-    <Stack.Screen name="Appearance" component={Appearance} />
-    <Stack.Screen name="ChangePassword" component={ChangePassword} />
-  </Stack.Group>
-);
+export const settingsFlow = <Stack.Screen name="ChangePassword" component={ChangePassword} />;
 
 export const deletionFlow = <Stack.Screen name="DeleteAccount" component={DeleteAccount} />;
 

@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { AgeGateScreen as default } from '@/components/auth/AgeGateScreen';

@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { ChangePasswordScreen as default } from '@/components/settings/ChangePasswordScreen';

@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { ConfirmEmailScreen as default } from '@/components/auth/ConfirmEmailScreen';

@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { DeleteAccountScreen as default } from '@/components/settings/DeleteAccountScreen';

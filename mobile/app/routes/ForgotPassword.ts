@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { ForgotPasswordScreen as default } from '@/components/auth/ForgotPasswordScreen';

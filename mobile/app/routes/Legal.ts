@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { LegalScreen as default } from '@/components/legal/LegalScreen';

@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { MeScreen as default } from '@/components/settings/MeScreen';

@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { ResetPasswordScreen as default } from '@/components/auth/ResetPasswordScreen';

@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { SignInScreen as default } from '@/components/auth/SignInScreen';

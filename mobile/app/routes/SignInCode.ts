@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { SignInCodeScreen as default } from '@/components/auth/SignInCodeScreen';

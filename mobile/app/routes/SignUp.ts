@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { SignUpScreen as default } from '@/components/auth/SignUpScreen';

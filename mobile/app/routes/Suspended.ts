@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { SuspendedScreen as default } from '@/components/settings/SuspendedScreen';

@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { WelcomeScreen as default } from '@/components/auth/WelcomeScreen';

@@ -10,9 +10,9 @@ export type AccountRoutes = {
   ForgotPassword: { email: string };
   ResetPassword: { email: string };
   ConfirmEmail: undefined;
+  CorrectEmail: undefined;
   Suspended: undefined;
 
-  Appearance: undefined;
   ChangePassword: undefined;
   DeleteAccount: undefined;
   Legal: { page: 'rules' | 'terms' | 'privacy' };

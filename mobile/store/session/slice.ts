@@ -1,11 +1,13 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { signedOut } from '@/store/events';
 
 interface SessionState {
   status: 'restoring' | 'signedIn' | 'signedOut';
+  /** True after a sign-up whose code was not mailed, until a later code request succeeds. */
+  hasCodeDeliveryFailed: boolean;
 }
 
-const initialState: SessionState = { status: 'restoring' };
+const initialState: SessionState = { status: 'restoring', hasCodeDeliveryFailed: false };
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -14,16 +16,21 @@ export const sessionSlice = createSlice({
     signedIn(session) {
       session.status = 'signedIn';
     },
+    codeDeliveryReported(session, { payload: isSent }: PayloadAction<boolean>) {
+      session.hasCodeDeliveryFailed = !isSent;
+    },
   },
   extraReducers: (builder) =>
     builder.addCase(signedOut, (session) => {
       session.status = 'signedOut';
+      session.hasCodeDeliveryFailed = false;
     }),
   selectors: {
     selectIsRestored: ({ status }) => status !== 'restoring',
     selectIsSignedIn: ({ status }) => status === 'signedIn',
+    selectHasCodeDeliveryFailed: ({ hasCodeDeliveryFailed }) => hasCodeDeliveryFailed,
   },
 });
 
-export const { signedIn } = sessionSlice.actions;
-export const { selectIsRestored, selectIsSignedIn } = sessionSlice.selectors;
+export const { signedIn, codeDeliveryReported } = sessionSlice.actions;
+export const { selectIsRestored, selectIsSignedIn, selectHasCodeDeliveryFailed } = sessionSlice.selectors;

@@ -2,8 +2,10 @@ import { endpoints, type InputOf, type Tokens } from '@second-take/contract';
 import type { ApiClient } from '@/services/api/client';
 import { signedOut } from '@/store/events';
 import { meApi } from '@/store/me/api';
-import type { AppThunk } from '@/store/types';
-import { signedIn } from './slice';
+import { toastShown } from '@/store/toast/slice';
+import type { AppDispatch, AppThunk } from '@/store/types';
+import { toWallClock } from '@/utils/wallClock';
+import { codeDeliveryReported, signedIn } from './slice';
 
 type BodyOf<Name extends 'signUp' | 'logIn' | 'verifyCode' | 'resetPassword'> = InputOf<
   (typeof endpoints)[Name]
@@ -12,10 +14,10 @@ type BodyOf<Name extends 'signUp' | 'logIn' | 'verifyCode' | 'resetPassword'> = 
 /** These calls bypass RTK Query, so that no password or token ever enters the store. */
 const createSignInThunk =
   <Reply extends Tokens>(
-    requestTokens: (client: ApiClient) => Promise<Reply>,
+    requestTokens: (client: ApiClient, dispatch: AppDispatch) => Promise<Reply>,
   ): AppThunk<Promise<Omit<Reply, keyof Tokens>>> =>
   async (dispatch, _, { client }) => {
-    const { accessToken, refreshToken, ...rest } = await requestTokens(client);
+    const { accessToken, refreshToken, ...rest } = await requestTokens(client, dispatch);
     await client.startSession({ accessToken, refreshToken });
     // RTK Query would deduplicate the refetch against a pending request that uses the previous tokens.
     await dispatch(meApi.util.getRunningQueryThunk('getMe', undefined));
@@ -24,8 +26,26 @@ const createSignInThunk =
     return rest;
   };
 
-export const signUp = (body: BodyOf<'signUp'>) =>
-  createSignInThunk((client) => client.callEndpoint(endpoints.signUp, { body }));
+/** `code`, from a code sign-in that returned `no_account`, confirms the new account without a second prompt. */
+export const signUp = (body: BodyOf<'signUp'>, code?: string) =>
+  createSignInThunk(async (client, dispatch) => {
+    const { codeSent, ...unconfirmedTokens } = await client.callEndpoint(endpoints.signUp, { body });
+    dispatch(codeDeliveryReported(codeSent));
+    if (code === undefined) return unconfirmedTokens;
+
+    await client.startSession(unconfirmedTokens);
+    // If `code` has expired, the account stays unconfirmed and the member enters the code just mailed.
+    return client
+      .callEndpoint(endpoints.verifyCode, { body: { email: body.email, code } })
+      .catch(() => unconfirmedTokens);
+  });
+
+export const requestCode =
+  (email: string): AppThunk =>
+  async (dispatch, _, { client }) => {
+    await client.callEndpoint(endpoints.requestCode, { body: { email } });
+    dispatch(codeDeliveryReported(true));
+  };
 
 export const logIn = (body: BodyOf<'logIn'>) =>
   createSignInThunk((client) => client.callEndpoint(endpoints.logIn, { body }));
@@ -33,8 +53,12 @@ export const logIn = (body: BodyOf<'logIn'>) =>
 export const verifyCode = (body: BodyOf<'verifyCode'>) =>
   createSignInThunk((client) => client.callEndpoint(endpoints.verifyCode, { body }));
 
-export const resetPassword = (body: BodyOf<'resetPassword'>) =>
-  createSignInThunk((client) => client.callEndpoint(endpoints.resetPassword, { body }));
+export const resetPassword =
+  (body: BodyOf<'resetPassword'>): AppThunk =>
+  async (dispatch) => {
+    await dispatch(createSignInThunk((client) => client.callEndpoint(endpoints.resetPassword, { body })));
+    dispatch(toastShown('Password changed. Your other devices are signed out.', 'success'));
+  };
 
 export const resumeSession =
   (): AppThunk =>
@@ -54,4 +78,16 @@ export const deleteAccount =
   async (dispatch, _, { client }) => {
     await client.callEndpoint(endpoints.deleteAccount);
     await dispatch(signOut());
+  };
+
+/** Bypasses RTK Query, so that the export never enters the store. */
+export const exportAccount =
+  (): AppThunk =>
+  async (_dispatch, _getState, { client, services }) => {
+    const accountData = await client.callEndpoint(endpoints.exportAccount);
+    await services.sharing.shareFile({
+      fileName: `second-take-${toWallClock(new Date(), 'date')}.json`,
+      mimeType: 'application/json',
+      content: JSON.stringify(accountData, null, 2),
+    });
   };

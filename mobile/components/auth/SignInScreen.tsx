@@ -1,0 +1,52 @@
+import { View } from 'react-native';
+import { Button, FormTextField, StepFrame, TextLink } from '@/components/ui';
+import type { ScreenProps } from '@/constants/routes';
+import { useSignInForm } from '@/hooks/account/useSignInForm';
+import { FormFooter } from './FormFooter';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+  const { form, control, submit, busy, error, sendCode, isSendingCode } = useSignInForm();
+  return (
+    <StepFrame
+      title="Welcome back"
+      help="Sign in with your password, or with a code that we e-mail you."
+      footer={<FormFooter label="Sign in" busy={busy} error={error} onSubmit={submit} />}
+    >
+      <FormTextField
+        control={control}
+        name="email"
+        label="E-mail"
+        kind="email"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <View>
+        <FormTextField
+          control={control}
+          name="password"
+          label="Password"
+          kind="password"
+          autoComplete="current-password"
+          enterKeyHint="go"
+          onSubmitEditing={submit}
+        />
+        <View className="items-end">
+          <TextLink
+            label="Forgot your password?"
+            onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+          />
+        </View>
+      </View>
+      <View className="-mb-6 grow justify-end">
+        <Button
+          variant="secondary"
+          icon="mail"
+          label="E-mail me a code"
+          busy={isSendingCode}
+          onPress={sendCode}
+        />
+      </View>
+    </StepFrame>
+  );
+}
