@@ -1,18 +1,17 @@
+import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, ErrorState, Loading, Screen, Wordmark } from '@/components/ui';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useAppDispatch } from '@/store/hooks';
+import { SignOutConfirmation } from '@/components/settings/SignOutConfirmation';
+import { Button, ErrorState, Loading, Screen, Sheet, Wordmark } from '@/components/ui';
 import { useGetMeQuery } from '@/store/me/api';
-import { signOut } from '@/store/session/thunks';
 
 /** Shown while tokens exist but `GET /me` has not returned. */
 export function SessionLoadingScreen() {
-  const dispatch = useAppDispatch();
   const { error, isFetching, refetch } = useGetMeQuery();
-  const [handleSignOut] = useAsyncAction(() => dispatch(signOut()));
+  const [isConfirming, setConfirming] = useState(false);
+  const closeSheet = () => setConfirming(false);
 
   return (
-    <Screen footer={error && <Button variant="plain" label="Sign out" onPress={handleSignOut} />}>
+    <Screen footer={error && <Button variant="plain" label="Sign out" onPress={() => setConfirming(true)} />}>
       {error ? (
         <ErrorState error={error} busy={isFetching} onRetry={() => void refetch()} />
       ) : (
@@ -22,6 +21,9 @@ export function SessionLoadingScreen() {
           </View>
         </Loading>
       )}
+      <Sheet open={isConfirming} label="Sign out" onClose={closeSheet}>
+        <SignOutConfirmation onCancel={closeSheet} />
+      </Sheet>
     </Screen>
   );
 }

@@ -78,6 +78,7 @@ export const deleteAccount =
   async (dispatch, _, { client }) => {
     await client.callEndpoint(endpoints.deleteAccount);
     await dispatch(signOut());
+    dispatch(toastShown('Your account is deleted.', 'success'));
   };
 
 /** Bypasses RTK Query, so that the export never enters the store. */
