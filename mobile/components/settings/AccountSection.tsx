@@ -1,10 +1,10 @@
+import { hasPlus } from '@second-take/contract';
 import { Group, Row, Section } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useMe } from '@/hooks/useMe';
 import { useAppDispatch } from '@/store/hooks';
 import { exportAccount } from '@/store/session/thunks';
-import { getSubscriptionLabel } from '@/utils/subscription';
 
 export function AccountSection() {
   const navigation = useAppNavigation();
@@ -17,7 +17,7 @@ export function AccountSection() {
         <Row
           icon="sparkles"
           label="Subscription"
-          value={getSubscriptionLabel(subscription)}
+          value={hasPlus(subscription) ? 'Plus' : 'Free'}
           onPress={() => navigation.navigate('Subscription')}
         />
         <Row icon="key" label="Change password" onPress={() => navigation.navigate('ChangePassword')} />
