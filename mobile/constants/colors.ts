@@ -42,3 +42,13 @@ export const PALETTES = { dark, light };
 
 export type Scheme = keyof typeof PALETTES;
 export type ColorName = keyof typeof dark;
+
+/** Backgrounds of the locked tiles in Views, the same in both themes. */
+export const LOCKED_TILE_GRADIENTS = [
+  ['#FF9966', '#C2366B'],
+  ['#7FD1C7', '#2E6F7E'],
+  ['#C3A6FF', '#5B3FA8'],
+  ['#F6D365', '#E8833A'],
+  ['#8EC5FC', '#3B63B8'],
+  ['#FBC2C4', '#C8626D'],
+] as const;

@@ -1,7 +1,10 @@
 import { LIMITS, type DateEvent } from '@second-take/contract';
-import { addHours, format, isAfter } from 'date-fns';
+import { addDays, addHours, format, isAfter, set } from 'date-fns';
 import { formatMemberName } from './memberName';
 import { formatDay, formatTime } from './time';
+import { toWallClock } from './wallClock';
+
+const EVENING_TIME = { hours: 19, minutes: 0 };
 
 export type DateStatus = 'upcoming' | 'unrated' | 'rated' | 'mutual' | 'closed';
 
@@ -44,3 +47,7 @@ export function formatShareText({ withName, scheduledAt, placeLabel }: DateEvent
   const plan = `I’m meeting ${formatMemberName(withName)} from Second Take on ${dayAndTime}.`;
   return placeLabel ? `${plan} Where: ${placeLabel}` : plan;
 }
+
+/** `EVENING_TIME` on the local day `dayOffset` days from `now`, in the format of `toWallClock`. */
+export const getEveningWallClock = (now: Date, dayOffset: number): string =>
+  toWallClock(set(addDays(now, dayOffset), EVENING_TIME), 'datetime');

@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { BlockedScreen as default } from '@/components/safety/BlockedScreen';

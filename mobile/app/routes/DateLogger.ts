@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { DateLoggerScreen as default } from '@/components/dates/DateLoggerScreen';

@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { PastMatchesScreen as default } from '@/components/dates/PastMatchesScreen';

@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { ReportScreen as default } from '@/components/safety/ReportScreen';

@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { SafetyScreen as default } from '@/components/safety/SafetyScreen';

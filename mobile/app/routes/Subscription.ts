@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { SubscriptionScreen as default } from '@/components/plus/SubscriptionScreen';

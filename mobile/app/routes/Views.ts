@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { ViewsScreen as default } from '@/components/views/ViewsScreen';

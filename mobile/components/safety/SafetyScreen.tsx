@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { Confirmation, Menu, SheetPanel } from '@/components/ui';
+import type { ScreenProps } from '@/constants/routes';
+import { useBlockMember } from '@/hooks/safety/useBlockMember';
+import { formatMemberName } from '@/utils/memberName';
+
+export function SafetyScreen({ navigation, route: { params } }: ScreenProps<'Safety'>) {
+  const [isConfirmingBlock, setConfirmingBlock] = useState(false);
+  const { blockMember, isBlocking, errorMessage } = useBlockMember(params.userId);
+  const name = formatMemberName(params.displayName);
+  const closeSheet = () => navigation.goBack();
+
+  return (
+    <SheetPanel onClose={closeSheet}>
+      {isConfirmingBlock ? (
+        <Confirmation
+          danger
+          icon="ban"
+          title={`Block ${name}?`}
+          message="You won’t see each other on Second Take, and any match and chat end for good. They won’t be told."
+          confirmLabel="Block"
+          busy={isBlocking}
+          error={errorMessage}
+          onConfirm={() => void blockMember()}
+          onCancel={closeSheet}
+        />
+      ) : (
+        <Menu
+          title="Report or block"
+          items={[
+            {
+              icon: 'flag',
+              label: `Report ${name}`,
+              detail: 'Tell our moderators, in confidence',
+              // `replace`, because iOS presents any screen pushed over this modal as another modal.
+              onPress: () => navigation.replace('Report', params),
+            },
+            {
+              icon: 'ban',
+              danger: true,
+              label: `Block ${name}`,
+              detail: 'Stop seeing each other, straight away',
+              onPress: () => setConfirmingBlock(true),
+            },
+          ]}
+          onCancel={closeSheet}
+        />
+      )}
+    </SheetPanel>
+  );
+}
