@@ -16,6 +16,7 @@ import { registerSessionListeners } from './session/listeners';
 import { resumeSession } from './session/thunks';
 import type { AppDispatch, ThunkExtra, RootState } from './types';
 import { registerUploadsListeners } from './uploads/listeners';
+import { registerViewsListeners } from './views/listeners';
 
 const LISTENER_REGISTRATIONS = [
   registerSessionListeners,
@@ -26,6 +27,7 @@ const LISTENER_REGISTRATIONS = [
   registerNoticesListeners,
   registerDatesListeners,
   registerPlusListeners,
+  registerViewsListeners,
 ];
 
 export type AppStore = ReturnType<typeof createStore>['store'];

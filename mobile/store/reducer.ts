@@ -11,6 +11,7 @@ import { signedOut } from './events';
 import { noticesPersistOptions, noticesSlice } from './notices/slice';
 import { outboxPersistOptions, outboxSlice } from './outbox/slice';
 import { createSlicePersister } from './persistence';
+import { plusPersistOptions, plusSlice } from './plus/slice';
 import { sessionSlice } from './session/slice';
 import { toastSlice } from './toast/slice';
 import { uploadsPersistOptions, uploadsSlice } from './uploads/slice';
@@ -31,6 +32,7 @@ export function createRootReducer(storage: KeyValueStore) {
     outbox: persistSlice('outbox', outboxSlice.reducer, outboxPersistOptions),
     deck: persistSlice('deck', resetOnSignOut(deckSlice.reducer), deckPersistOptions),
     chat: persistSlice('chat', resetOnSignOut(chatSlice.reducer), chatPersistOptions),
+    plus: persistSlice('plus', resetOnSignOut(plusSlice.reducer), plusPersistOptions),
     dates: persistSlice('dates', resetOnSignOut(datesSlice.reducer), datesPersistOptions),
     notices: persistSlice('notices', resetOnSignOut(noticesSlice.reducer), noticesPersistOptions),
     uploads: persistSlice('uploads', resetOnSignOut(uploadsSlice.reducer), uploadsPersistOptions),

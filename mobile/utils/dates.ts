@@ -1,7 +1,7 @@
 import { LIMITS, type DateEvent } from '@second-take/contract';
 import { addDays, addHours, format, isAfter, set } from 'date-fns';
-import { formatMemberName } from './memberName';
-import { formatDay, formatTime } from './time';
+import { DELETED_MEMBER_LABEL, formatMemberName } from './memberName';
+import { formatDate, formatDay, formatTime } from './time';
 import { toWallClock } from './wallClock';
 
 const EVENING_TIME = { hours: 19, minutes: 0 };
@@ -39,6 +39,22 @@ export const getRatingReminders = (dates: DateEvent[], now: Date): RatingReminde
 export function formatDatePlan({ scheduledAt, placeLabel }: DateEvent, now: Date): string {
   const dayAndTime = `${formatDay(scheduledAt, now)} ${formatTime(scheduledAt)}`;
   return placeLabel ? `${dayAndTime} · ${placeLabel}` : dayAndTime;
+}
+
+/** "Inês · Saturday at Café Lume" */
+export function formatDateSummary({ withName, scheduledAt, placeLabel }: DateEvent, now: Date): string {
+  const nameAndDay = `${formatMemberName(withName ?? DELETED_MEMBER_LABEL)} · ${formatDay(scheduledAt, now)}`;
+  return placeLabel ? `${nameAndDay} at ${placeLabel}` : nameAndDay;
+}
+
+/** Tells the member who sees their answer, and whether they can give or change it. */
+export function formatRatingNote(date: DateEvent, now: Date): string {
+  if (isRatingClosed(date, now)) return 'Rating is closed for this date.';
+  if (getDateStatus(date, now) === 'upcoming') return 'You can rate this date once it has started.';
+  if (date.editableUntil === null)
+    return 'Your answer is private. Only if you both say yes do we tell you both.';
+  const deadline = `${formatDate(date.editableUntil, now)} at ${formatTime(date.editableUntil)}`;
+  return `You can change your answer until ${deadline}. Only a mutual yes is ever shared.`;
 }
 
 /** The "Tell a friend" text. It uses an absolute day, because the friend may read it later. */

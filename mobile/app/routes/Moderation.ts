@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { ModerationScreen as default } from '@/components/moderation/ModerationScreen';

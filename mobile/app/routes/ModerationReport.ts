@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { ModerationReportScreen as default } from '@/components/moderation/ModerationReportScreen';

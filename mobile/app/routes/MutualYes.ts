@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { MutualYesScreen as default } from '@/components/dates/MutualYesScreen';

@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { RateDateScreen as default } from '@/components/dates/RateDateScreen';

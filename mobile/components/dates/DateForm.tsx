@@ -2,7 +2,16 @@ import { LIMITS, type DateEvent } from '@second-take/contract';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { DiscardGuard } from '@/components/forms/DiscardGuard';
-import { Button, Confirmation, FormTextField, Group, InlineNotice, Row, Sheet, StepFrame } from '@/components/ui';
+import {
+  Button,
+  Confirmation,
+  FormTextField,
+  Group,
+  InlineNotice,
+  Row,
+  Sheet,
+  StepFrame,
+} from '@/components/ui';
 import { useDateForm } from '@/hooks/dates/useDateForm';
 import { DateTimeField } from './DateTimeField';
 
@@ -44,7 +53,13 @@ export function DateForm({ matchId, existingDate }: { matchId: string; existingD
       {existingDate ? (
         <>
           <Group>
-            <Row danger icon="trash" label="Cancel this date" trailing={null} onPress={() => setSheetOpen(true)} />
+            <Row
+              danger
+              icon="trash"
+              label="Cancel this date"
+              trailing={null}
+              onPress={() => setSheetOpen(true)}
+            />
           </Group>
           <Sheet open={isSheetOpen} label="Cancel this date" onClose={closeSheet}>
             <Confirmation

@@ -33,7 +33,13 @@ export function DateTimeField({ value, error, onChange }: DateTimeFieldProps) {
         {PRESETS.map(({ label, dayOffset }) => {
           const presetValue = getEveningWallClock(now, dayOffset);
           return (
-            <Chip key={label} role="radio" label={label} selected={presetValue === value} onPress={() => onChange(presetValue)} />
+            <Chip
+              key={label}
+              role="radio"
+              label={label}
+              selected={presetValue === value}
+              onPress={() => onChange(presetValue)}
+            />
           );
         })}
       </ChipGroup>

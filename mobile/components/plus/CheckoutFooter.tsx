@@ -47,7 +47,8 @@ export function CheckoutFooter({ storePlan }: { storePlan: StorePlan }) {
           onPress={startRestore}
         />
         <Text variant="tiny" weight="regular" tone="muted" centered>
-          Renews automatically each {PLAN_LABELS[storePlan.plan].period}. Cancel any time in your store account.
+          Renews automatically each {PLAN_LABELS[storePlan.plan].period}. Cancel any time in your store
+          account.
         </Text>
       </View>
     </>

@@ -19,7 +19,9 @@ export function PlanPicker({ plans, selectedPlan, onSelect }: PlanPickerProps) {
           key={plan}
           label={PLAN_LABELS[plan].name}
           selected={plan === selectedPlan}
-          tag={plan === 'yearly' && savingPercent > 0 && <Pill variant="plus" label={`Save ${savingPercent}%`} />}
+          tag={
+            plan === 'yearly' && savingPercent > 0 && <Pill variant="plus" label={`Save ${savingPercent}%`} />
+          }
           trailing={
             <Text weight="bold" className="max-w-[50%]">
               {formatPlanPrice({ plan, displayPrice })}

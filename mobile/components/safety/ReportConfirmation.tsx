@@ -1,4 +1,14 @@
-import { Button, Group, Header, IconMessage, InlineNotice, Row, Screen, Section, Text } from '@/components/ui';
+import {
+  Button,
+  Group,
+  Header,
+  IconMessage,
+  InlineNotice,
+  Row,
+  Screen,
+  Section,
+  Text,
+} from '@/components/ui';
 import type { BlockControl } from '@/hooks/safety/useBlockMember';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -16,7 +26,13 @@ export function ReportConfirmation({ name, blockControl }: { name: string; block
     <>
       <InlineNotice tone="error" title="They aren’t blocked yet" message={errorMessage} />
       {!isBlocked && (
-        <Button variant="secondary" icon="ban" label="Block them too" busy={isBlocking} onPress={() => void blockMember()} />
+        <Button
+          variant="secondary"
+          icon="ban"
+          label="Block them too"
+          busy={isBlocking}
+          onPress={() => void blockMember()}
+        />
       )}
       <Button label="Done" onPress={() => navigation.goBack()} />
     </>
@@ -41,7 +57,11 @@ export function ReportConfirmation({ name, blockControl }: { name: string; block
             label="We act if rules were broken"
             detail="That can mean hiding photos or videos, or suspending the account."
           />
-          <Row icon="lock-closed" label="It stays confidential" detail="We never tell anyone who reported them." />
+          <Row
+            icon="lock-closed"
+            label="It stays confidential"
+            detail="We never tell anyone who reported them."
+          />
         </Group>
       </Section>
       <Text selectable variant="caption" tone="muted" centered>

@@ -21,7 +21,11 @@ export function ReportScreen({ route: { params } }: ScreenProps<'Report'>) {
     <>
       {/* The reasons may be scrolled out of view, so their error is shown next to the button. */}
       <InlineNotice tone="error" message={reason.fieldState.error?.message ?? error} />
-      <Button label={shouldBlock.field.value ? 'Report and block' : 'Send report'} busy={busy} onPress={submit} />
+      <Button
+        label={shouldBlock.field.value ? 'Report and block' : 'Send report'}
+        busy={busy}
+        onPress={submit}
+      />
     </>
   );
   return (

@@ -1,6 +1,7 @@
 import { NoticeBanner } from '@/components/notices/NoticeBanner';
 import { useRealtime } from '@/hooks/chat/useRealtime';
 import { useDateReminders } from '@/hooks/dates/useDateReminders';
+import { useMutualYesCelebration } from '@/hooks/dates/useMutualYesCelebration';
 import { useDeckSync } from '@/hooks/discover/useDeckSync';
 import { useUploadRunner } from '@/hooks/profile/useUploadRunner';
 import { useMeSubscription } from '@/hooks/shell/useMeSubscription';
@@ -23,6 +24,7 @@ function SetupAndMemberTasks() {
 function MemberTasks() {
   useDeckSync();
   useDateReminders();
+  useMutualYesCelebration();
   return <NoticeBanner />;
 }
 

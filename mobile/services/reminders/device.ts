@@ -5,6 +5,7 @@ import {
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
 } from 'expo-notifications';
+import { createNotificationChannel, NOTIFICATION_CHANNEL_ID } from '@/services/notices/channel';
 import type { RatingReminder } from '@/utils/dates';
 import type { Reminders } from './types';
 
@@ -26,13 +27,15 @@ const scheduleReminder = ({ dateId, matchId, dueAt }: RatingReminder) =>
       body: 'Would you date them again? Your answer is private.',
       data: { kind: 'rating_reminder', dateId, matchId },
     },
-    trigger: { type: SchedulableTriggerInputTypes.DATE, date: dueAt },
+    trigger: { type: SchedulableTriggerInputTypes.DATE, date: dueAt, channelId: NOTIFICATION_CHANNEL_ID },
   });
 
 async function rescheduleReminders(reminders: RatingReminder[]) {
   await cancelReminders();
   const { granted } = await getPermissionsAsync();
-  if (granted) await Promise.all(reminders.map(scheduleReminder));
+  if (!granted) return;
+  await createNotificationChannel();
+  await Promise.all(reminders.map(scheduleReminder));
 }
 
 let previousUpdate: Promise<void> = Promise.resolve();

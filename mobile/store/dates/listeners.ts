@@ -1,9 +1,9 @@
 import { api } from '@/store/api';
-import { isServerEvent, signedOut } from '@/store/events';
+import { isServerEvent, memberBlocked, signedOut } from '@/store/events';
 import { selectIsSignedIn } from '@/store/session/slice';
 import type { RegisterListeners } from '@/store/types';
 import { getRatingReminders } from '@/utils/dates';
-import { datesApi } from './api';
+import { ALL_MATCHES, datesApi } from './api';
 import { mutualYesReceived } from './slice';
 
 export const registerDatesListeners: RegisterListeners = (startListening) => {
@@ -26,6 +26,17 @@ export const registerDatesListeners: RegisterListeners = (startListening) => {
     effect({ payload }, { dispatch }) {
       dispatch(mutualYesReceived(payload));
       dispatch(api.util.invalidateTags(['Dates']));
+    },
+  });
+
+  startListening({
+    actionCreator: memberBlocked,
+    effect({ payload: { userId } }, { dispatch }) {
+      dispatch(
+        datesApi.util.updateQueryData('listDates', ALL_MATCHES, (page) => {
+          page.items = page.items.filter(({ withUserId }) => withUserId !== userId);
+        }),
+      );
     },
   });
 

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { isServerEvent } from '@/store/events';
 import type { PersistOptions } from '@/store/persistence';
 
 interface MutualYes {
@@ -29,6 +30,13 @@ export const datesSlice = createSlice({
       state.pendingCelebrations = state.pendingCelebrations.filter(({ dateId }) => dateId !== payload.dateId);
     },
   },
+  extraReducers: (builder) =>
+    // The cause may be a block, after which nothing is celebrated.
+    builder.addMatcher(isServerEvent('match.ended'), (state, { payload }) => {
+      state.pendingCelebrations = state.pendingCelebrations.filter(
+        ({ matchId }) => matchId !== payload.matchId,
+      );
+    }),
   selectors: { selectNextCelebration: ({ pendingCelebrations }) => pendingCelebrations[0] },
 });
 

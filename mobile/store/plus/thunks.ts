@@ -8,8 +8,7 @@ import { verificationDeferred, verificationEnded, verificationStarted } from './
 
 /** `pending`: the receipt is stored, and its verification will be retried. */
 export type CheckoutResult =
-  | { status: 'subscribed' | 'pending' }
-  | { status: 'unchanged'; tone: 'info' | 'error'; message: string };
+  { status: 'subscribed' | 'pending' } | { status: 'unchanged'; tone: 'info' | 'error'; message: string };
 
 const UNCHANGED_RESULTS = {
   cancelled: { status: 'unchanged', tone: 'info', message: 'Purchase cancelled. You haven’t been charged.' },
@@ -19,7 +18,11 @@ const UNCHANGED_RESULTS = {
     message: 'The store declined the payment. Check your payment method and try again.',
   },
   noReceipt: { status: 'unchanged', tone: 'info', message: 'This store account has no purchase to restore.' },
-  expired: { status: 'unchanged', tone: 'info', message: 'That subscription has ended. Choose a plan to restart it.' },
+  expired: {
+    status: 'unchanged',
+    tone: 'info',
+    message: 'That subscription has ended. Choose a plan to restart it.',
+  },
 } satisfies Record<string, CheckoutResult>;
 
 export const verifyReceipt =

@@ -30,7 +30,8 @@ export const registerViewsListeners: RegisterListeners = (startListening) => {
     effect({ payload: { userId } }, { dispatch }) {
       dispatch(
         viewsApi.util.updateQueryData('listViews', undefined, ({ pages }) => {
-          for (const page of pages) page.items = page.items.filter(({ profile }) => profile.userId !== userId);
+          for (const page of pages)
+            page.items = page.items.filter(({ profile }) => profile.userId !== userId);
         }),
       );
     },
