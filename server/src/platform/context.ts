@@ -1,5 +1,6 @@
 import type { Pool } from 'pg';
 import type { Db } from '../db/connection';
+import type { StatementBatcher } from '../db/statement-batcher';
 import type { Signal } from './bus';
 import type { Jobs } from './jobs';
 import type { Adapters } from './ports';
@@ -12,6 +13,8 @@ export interface Context extends Adapters {
   db: Db;
   /** For prepared statements on hot paths. Never part of a transaction. */
   pool: Pool;
+  /** Uses `pool`, so it is never part of a transaction either. */
+  batcher: StatementBatcher;
   jobs: Jobs;
   limits: RateLimits;
   signal: (signal: Signal) => void;

@@ -1,4 +1,5 @@
 import { connect } from '../db/connection';
+import { StatementBatcher } from '../db/statement-batcher';
 import { startBus } from './bus';
 import type { Context } from './context';
 import { createJobs } from './jobs';
@@ -21,6 +22,7 @@ export async function openContext(settings: Settings, adapters: Adapters) {
     settings,
     db,
     pool,
+    batcher: new StatementBatcher(pool),
     jobs,
     limits: createRateLimits(pool, settings),
     signal: bus.send,

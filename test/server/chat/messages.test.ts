@@ -220,7 +220,7 @@ test('a message whose commit went unconfirmed reaches the other person on its re
   const query = server.ctx.pool.query.bind(server.ctx.pool);
   const cut = vi.spyOn(server.ctx.pool, 'query').mockImplementation(async (statement, values) => {
     const result = await query(statement, values);
-    if (statement.name !== 'store message') return result;
+    if (statement.name !== 'insert messages') return result;
     throw Object.assign(new Error('Connection terminated'), { detail: statement.values });
   });
   await expect(hers.say(conversationId, 'a secret', 'a')).rejects.toMatchObject({ code: 'internal' });

@@ -25,7 +25,7 @@ function delay(socket: MemberSocket, conversationId: string, message: Delayed, n
 }
 
 /** When a message is turned away for now, keeps those already on their way behind it from overtaking it. */
-export async function inTurn(
+export async function enforceSendOrder(
   { clock }: Context,
   socket: MemberSocket,
   { conversationId, tempId }: { conversationId: string; tempId: string },

@@ -1,63 +1,87 @@
 import { DatabaseError } from 'pg';
-import type { MessageRow, Receipts } from '../../db/tables/matches-and-chat';
+import type { BatchStatement } from '../../db/statement-batcher';
+import type { MessageRow } from '../../db/tables/matches-and-chat';
 import type { Context } from '../../platform/context';
 
 export const NOTICE_BODY = 'Sent you a message.';
 
-// Updating the match numbers the message, and makes it wait for an unmatch or a block that is under way.
-// The notice is written here too, so that it exists exactly if the message does.
-const STORE = `
-  with earlier as (
-    select * from messages where sender_id = $1 and temp_id = $3
-  ), chat as (
-    update matches set
-      last_seq = last_seq + 1,
-      active_at = case when last_seq = 0 then $5 else greatest(active_at, $5) end,
-      unread = array[unread[1] + (user_b = $1)::integer, unread[2] + (user_a = $1)::integer]
-    where conversation_id = $2 and $1 in (user_a, user_b) and status = 'active'
-      and not exists (select from earlier)
-    returning id, last_seq, active_at, case user_a when $1 then user_b else user_a end as other_id
-  ), stored as (
-    insert into messages (conversation_id, seq, sender_id, temp_id, body, sent_at)
-    select $2, last_seq, $1, $3, $4, active_at from chat
-    returning *
-  ), notice as (
-    insert into notices (user_id, kind, title, body, about_user_id, match_id, created_at)
-    select other_id, 'message', display_name, '${NOTICE_BODY}', $1, chat.id, active_at
-    from chat join users on users.id = other_id join profiles on profiles.user_id = $1
-    where notify_messages
-    on conflict on constraint notices_repeat do nothing
-    returning id, title
-  )
-  select true as "isNew", chat.id as "matchId", other_id as "otherId",
-    notice.id as "noticeId", notice.title as "noticeTitle", 0 as "theirDelivered", 0 as "theirRead",
-    stored.id, conversation_id as "conversationId", seq, body, sent_at as "sentAt"
-  from stored cross join chat left join notice on true
-  union all
-  select false, side.id, other_id, null, null, their_delivered, their_read,
-    earlier.id, earlier.conversation_id, seq, body, sent_at
-  from earlier join match_sides side on side.conversation_id = $2 and user_id = $1 and status = 'active'`;
+// The subqueries around the parameters hide the batch size from the planner, so it plans once per connection.
+// The lock on the match numbers the message, and orders it after an unmatch or a block in progress.
+// The notice is written here so that it exists exactly if the message does. An unseen one is renewed hourly,
+// which makes a later message count as new activity for the opt-in e-mail.
+const INSERT_MESSAGES: BatchStatement = {
+  name: 'insert messages',
+  buildText: (lockClause) => `
+    with draft as (
+      select input.*, locked.id as match_id
+      from unnest(
+        (select $1::uuid[]), (select $2::uuid[]), (select $3::text[]), (select $4::text[]), (select $5::timestamptz[])
+      ) with ordinality as input (sender_id, conversation_id, temp_id, body, sent_at, ordinal)
+      cross join lateral (
+        select id from matches
+        where conversation_id = input.conversation_id and input.sender_id in (user_a, user_b) and status = 'active'
+          and not exists (select from messages where sender_id = input.sender_id and temp_id = input.temp_id)
+        ${lockClause}
+      ) as locked
+    ), chat as (
+      update matches set
+        last_seq = last_seq + 1,
+        active_at = case when last_seq = 0 then sent_at else greatest(active_at, sent_at) end,
+        unread = array[unread[1] + (user_b = sender_id)::integer, unread[2] + (user_a = sender_id)::integer]
+      from draft where matches.id = match_id
+      returning draft.*, gen_random_uuid() as message_id, last_seq, active_at,
+        case user_a when sender_id then user_b else user_a end as other_id
+    ), message as (
+      insert into messages (id, conversation_id, seq, sender_id, temp_id, body, sent_at)
+      select message_id, conversation_id, last_seq, sender_id, temp_id, body, active_at from chat
+    ), notice as (
+      insert into notices (user_id, kind, title, body, about_user_id, match_id, created_at)
+      select other_id, 'message', (select display_name from profiles where user_id = sender_id),
+        '${NOTICE_BODY}', sender_id, match_id, active_at
+      from chat where (select notify_messages from users where id = other_id)
+      on conflict on constraint notices_repeat do update
+        set id = excluded.id, title = excluded.title, created_at = excluded.created_at
+        where notices.created_at < excluded.created_at - interval '1 hour'
+      returning id, title, match_id
+    )
+    select ordinal, message_id as id, last_seq as seq, active_at as "sentAt",
+      match_id as "matchId", other_id as "otherId", notice.id as "noticeId", notice.title as "noticeTitle"
+    from chat left join notice using (match_id)`,
+};
 
-type Draft = Pick<MessageRow, 'senderId' | 'conversationId' | 'tempId' | 'body'>;
+export type Draft = Pick<MessageRow, 'senderId' | 'conversationId' | 'tempId' | 'body'>;
 
-export type StoredMessage = MessageRow &
-  Receipts & { isNew: boolean; matchId: string; otherId: string } & (
+type InsertResult = Pick<MessageRow, 'id' | 'seq' | 'sentAt'> & { matchId: string; otherId: string } & (
     { noticeId: string; noticeTitle: string } | { noticeId: null; noticeTitle: null }
   );
 
-/** Gives the earlier copy if this is a resend, and nothing unless the conversation is the sender's and open. */
-export async function storeMessage(ctx: Context, draft: Draft): Promise<StoredMessage | undefined> {
+export type InsertedMessage = Draft & InsertResult;
+
+/** Undefined if the sender has already used `draft.tempId`, or has no active match with that conversation. */
+export async function insertMessage(
+  { batcher, clock }: Context,
+  draft: Draft,
+): Promise<InsertedMessage | undefined> {
   const { senderId, conversationId, tempId, body } = draft;
+  const values = [senderId, conversationId, tempId, body, clock.now()];
   try {
-    const { rows } = await ctx.pool.query<StoredMessage>({
-      name: 'store message',
-      text: STORE,
-      values: [senderId, conversationId, tempId, body, ctx.clock.now()],
-    });
-    return rows[0] && { ...rows[0], senderId, tempId, myDelivered: 0, myRead: 0 };
+    const result = await batcher.executeStatement<InsertResult>(INSERT_MESSAGES, conversationId, values);
+    return result && { ...draft, ...result };
   } catch (error) {
-    const lostToResend = error instanceof DatabaseError && error.constraint === 'messages_stored_once';
-    if (lostToResend) return storeMessage(ctx, draft);
+    const isConcurrentResend = error instanceof DatabaseError && error.constraint === 'messages_stored_once';
+    if (isConcurrentResend) return undefined;
     throw error;
   }
+}
+
+export function findMessageByTempId(
+  { db }: Context,
+  { senderId, tempId }: Draft,
+): Promise<MessageRow | undefined> {
+  return db
+    .selectFrom('messages')
+    .selectAll()
+    .where('senderId', '=', senderId)
+    .where('tempId', '=', tempId)
+    .executeTakeFirst();
 }
