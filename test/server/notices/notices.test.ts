@@ -1,18 +1,21 @@
 import { expect, test } from 'vitest';
 import { notify } from '../../../server/src/features/notices';
-import { DAY, HOUR } from '../../../server/src/platform/time';
+import { mailUnreadActivity } from '../../../server/src/features/notices/activity-mail';
+import { DAY, HOUR, later } from '../../../server/src/platform/time';
+import { appStore } from '../../support/app-store';
 import { addCouple, addMatch } from '../../support/couple';
 import { addMember } from '../../support/members';
 import { serverForFile } from '../../support/server-for-file';
 import { openSocket } from '../../support/socket-client';
 
-const server = await serverForFile();
+const store = appStore();
+const server = await serverForFile({ adapters: { receiptVerifier: store.receiptVerifier } });
 
-const noticesOf = async (member) => (await member.api.listNotices()).items;
-const writeToBen = async ({ ana, conversationId }) =>
+const listNotices = async (member) => (await member.api.listNotices()).items;
+const sendMessageToBen = async ({ ana, conversationId }) =>
   (await openSocket(server, ana)).say(conversationId, 'a secret');
 
-async function mailsAfter(milliseconds, member) {
+async function listMailsAfter(milliseconds, member) {
   server.clock.advance(milliseconds);
   await server.runChores();
   return server.mailbox.mailFor(member.email);
@@ -21,16 +24,16 @@ async function mailsAfter(milliseconds, member) {
 test('messages to someone offline leave one notice, until it is seen or the chat is read', async () => {
   const couple = await addCouple(server);
   const { ana, ben, matchId, conversationId } = couple;
-  await writeToBen(couple);
-  await writeToBen(couple);
-  const ids = (await noticesOf(ben)).map(({ id }) => id);
+  await sendMessageToBen(couple);
+  await sendMessageToBen(couple);
+  const ids = (await listNotices(ben)).map(({ id }) => id);
   await ana.api.markNoticesSeen({ body: { ids } });
-  expect(await noticesOf(ben)).toMatchObject([{ kind: 'message', title: 'Ana Sofia', matchId }]);
+  expect(await listNotices(ben)).toMatchObject([{ kind: 'message', title: 'Ana Sofia', matchId }]);
   await ben.api.markNoticesSeen({ body: { ids } });
-  expect(await noticesOf(ben)).toEqual([]);
+  expect(await listNotices(ben)).toEqual([]);
 
   const his = await openSocket(server, ben);
-  await writeToBen(couple);
+  await sendMessageToBen(couple);
   const { notice } = await his.next('notice.new');
   for (const [upTo, left] of [
     [2, [notice]],
@@ -38,7 +41,7 @@ test('messages to someone offline leave one notice, until it is seen or the chat
   ]) {
     his.send({ type: 'read', conversationId, upTo });
     await his.settle();
-    expect(await noticesOf(ben)).toEqual(left);
+    expect(await listNotices(ben)).toEqual(left);
   }
 });
 
@@ -49,9 +52,10 @@ test.each([
 ])('switching off %s silences %s and nothing else', async (toggle, silenced) => {
   const couple = await addCouple(server);
   const { ben } = couple;
+  await store.subscribe(ben);
   await ben.api.updateSettings({ body: { [toggle]: false } });
   const his = await openSocket(server, ben);
-  await writeToBen(couple);
+  await sendMessageToBen(couple);
   await addMatch(server, ben, await addMember(server));
   const others = ['view', 'views_daily', 'moderation'];
   for (const kind of others) await notify(server.ctx, { userId: ben.id, kind, title: kind, body: '' });
@@ -60,7 +64,7 @@ test.each([
   await his.settle();
   const expected = ['message', 'match', ...others].filter((kind) => !silenced.includes(kind));
   expect(his.received('notice.new').map(({ notice }) => notice.kind)).toEqual(expected);
-  expect((await noticesOf(ben)).map(({ kind }) => kind).sort()).toEqual(expected.sort());
+  expect((await listNotices(ben)).map(({ kind }) => kind).sort()).toEqual(expected.sort());
   expect(his.received('message.new')).toHaveLength(1);
 });
 
@@ -72,7 +76,7 @@ test('a repeat replaces an unseen notice, but no word from a moderator replaces 
       await notify(server.ctx, { userId: ana.id, kind, title: '', body });
     }
   }
-  expect((await noticesOf(ana)).map(({ kind, body }) => `${kind} ${body}`)).toEqual([
+  expect((await listNotices(ana)).map(({ kind, body }) => `${kind} ${body}`)).toEqual([
     'moderation second',
     'moderation first',
     'views_daily second',
@@ -98,17 +102,17 @@ test('the daily e-mail is opt-in, names nobody, and needs something new each tim
   const couple = await addCouple(server);
   const { ana, ben } = couple;
   await ben.api.updateSettings({ body: { notifyByEmail: true } });
-  await writeToBen(couple);
-  expect(await mailsAfter(0, ben)).toEqual([]);
-  const [{ subject, text }] = await mailsAfter(HOUR, ben);
+  await sendMessageToBen(couple);
+  expect(await listMailsAfter(0, ben)).toEqual([]);
+  const [{ subject, text }] = await listMailsAfter(HOUR, ben);
   expect(subject + text).not.toMatch(/Ana|Ben|secret/);
-  expect(await mailsAfter(2 * DAY, ben)).toHaveLength(1);
+  expect(await listMailsAfter(2 * DAY, ben)).toHaveLength(1);
 
   await addMatch(server, ben, await addMember(server));
-  expect(await mailsAfter(HOUR, ben)).toHaveLength(2);
+  expect(await listMailsAfter(HOUR, ben)).toHaveLength(2);
   await addMatch(server, ben, await addMember(server));
-  expect(await mailsAfter(23 * HOUR, ben)).toHaveLength(2);
-  expect(await mailsAfter(HOUR, ben)).toHaveLength(3);
+  expect(await listMailsAfter(23 * HOUR, ben)).toHaveLength(2);
+  expect(await listMailsAfter(HOUR, ben)).toHaveLength(3);
   expect(server.mailbox.mailFor(ana.email)).toEqual([]);
 });
 
@@ -116,8 +120,46 @@ test('with the mail server down, the daily e-mail goes out later, once', async (
   const { ana } = await addCouple(server);
   await ana.api.updateSettings({ body: { notifyByEmail: true } });
   server.mailbox.setDown(true);
-  expect(await mailsAfter(HOUR, ana)).toEqual([]);
+  expect(await listMailsAfter(HOUR, ana)).toEqual([]);
   server.mailbox.setDown(false);
-  expect(await mailsAfter(HOUR, ana)).toHaveLength(1);
-  expect(await mailsAfter(DAY, ana)).toHaveLength(1);
+  expect(await listMailsAfter(HOUR, ana)).toHaveLength(1);
+  expect(await listMailsAfter(DAY, ana)).toHaveLength(1);
+});
+
+test('a later message in a chat that is still unread leads to another daily e-mail', async () => {
+  const couple = await addCouple(server);
+  await couple.ben.api.updateSettings({ body: { notifyByEmail: true } });
+  await sendMessageToBen(couple);
+  expect(await listMailsAfter(HOUR, couple.ben)).toHaveLength(1);
+  server.clock.advance(DAY);
+  await sendMessageToBen(couple);
+  expect(await listMailsAfter(HOUR, couple.ben)).toHaveLength(2);
+});
+
+test('two concurrent runs send one daily e-mail', async () => {
+  const { ana } = await addCouple(server);
+  await ana.api.updateSettings({ body: { notifyByEmail: true } });
+  server.clock.advance(HOUR);
+  await Promise.all([mailUnreadActivity(server.ctx), mailUnreadActivity(server.ctx)]);
+  expect(server.mailbox.mailFor(ana.email)).toHaveLength(1);
+});
+
+test('no daily e-mail is sent about a message that has been read', async () => {
+  const couple = await addCouple(server);
+  const { ben, conversationId } = couple;
+  await ben.api.updateSettings({ body: { notifyByEmail: true } });
+  await sendMessageToBen(couple);
+  const socket = await openSocket(server, ben);
+  socket.send({ type: 'read', conversationId, upTo: 1 });
+  await socket.settle();
+  expect(await listMailsAfter(HOUR, ben)).toEqual([]);
+});
+
+test('a stored view notice is hidden once the subscription expires', async () => {
+  const [subscriber, viewer] = await Promise.all([addMember(server), addMember(server)]);
+  await store.subscribe(subscriber, { expiresAt: later(server.clock.now(), DAY) });
+  await viewer.api.recordView({ params: { userId: subscriber.id } });
+  expect(await listNotices(subscriber)).toMatchObject([{ kind: 'view' }]);
+  server.clock.advance(DAY);
+  expect(await listNotices(subscriber)).toEqual([]);
 });

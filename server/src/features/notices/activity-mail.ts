@@ -43,18 +43,28 @@ function findRecipients({ db, clock }: Context) {
     .execute();
 }
 
-/** Uses up the day's mail before sending it, so that a crash in between cannot send two. */
-async function mailOne(
-  { db, clock, mailer, log }: Context,
-  { id: userId, email }: { id: string; email: string },
-): Promise<boolean> {
-  const now = clock.now();
+/** Reserves the day's mail before it is sent, so that neither a crash nor a second process can send two. */
+async function reserveDailyMail({ db }: Context, userId: string, now: Date): Promise<boolean> {
   const nextAt = later(now, DAY);
-  await db
+  const reservation = await db
     .insertInto('activityMails')
     .values({ userId, nextAt })
-    .onConflict((conflict) => conflict.column('userId').doUpdateSet({ nextAt }))
-    .execute();
+    .onConflict((conflict) =>
+      conflict.column('userId').doUpdateSet({ nextAt }).where('activityMails.nextAt', '<=', now),
+    )
+    .returning('userId')
+    .executeTakeFirst();
+  return reservation !== undefined;
+}
+
+/** Resolves to whether the mail server accepted a mail. */
+async function sendActivityMail(
+  ctx: Context,
+  { id: userId, email }: { id: string; email: string },
+): Promise<boolean> {
+  const { db, clock, mailer, log } = ctx;
+  const now = clock.now();
+  if (!(await reserveDailyMail(ctx, userId, now))) return false;
   const sent = await mailer.send({ to: email, ...MAIL }).then(
     () => true,
     (err: unknown) => {
@@ -73,7 +83,7 @@ async function mailOne(
 export async function mailUnreadActivity(ctx: Context): Promise<void> {
   const waiting = await findRecipients(ctx);
   while (waiting.length > 0) {
-    const sent = await Promise.all(waiting.splice(0, AT_ONCE).map((member) => mailOne(ctx, member)));
+    const sent = await Promise.all(waiting.splice(0, AT_ONCE).map((member) => sendActivityMail(ctx, member)));
     // The mail server is probably down, and waiting on it would hold up every other chore.
     if (!sent.includes(true)) return;
   }

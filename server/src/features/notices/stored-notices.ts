@@ -1,12 +1,14 @@
 import type { Notice } from '@second-take/contract';
 import type { Context } from '../../platform/context';
 import { DAY, earlier } from '../../platform/time';
+import { isSubscriber } from '../subscriptions';
 import { isShowable, RATING_KINDS } from './rules';
 
 const LISTED = 50;
 const LIFETIME = 30 * DAY;
 
-export async function listNotices({ db }: Context, userId: string): Promise<Notice[]> {
+export async function listNotices(ctx: Context, userId: string): Promise<Notice[]> {
+  const { db } = ctx;
   const latest = db
     .selectFrom('notices')
     .selectAll()
@@ -20,7 +22,10 @@ export async function listNotices({ db }: Context, userId: string): Promise<Noti
     .where(isShowable)
     .orderBy('notices.createdAt', 'desc')
     .execute();
-  return rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
+  // A view notice names the viewer, so it is hidden as soon as the subscription expires.
+  const hidesViews = rows.some(({ kind }) => kind === 'view') && !(await isSubscriber(ctx, userId));
+  const visibleRows = hidesViews ? rows.filter(({ kind }) => kind !== 'view') : rows;
+  return visibleRows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
 }
 
 export async function forgetSeenNotices({ db }: Context, userId: string, ids: string[]): Promise<void> {
