@@ -1,3 +1,4 @@
+import { endpoints } from '@second-take/contract';
 import { expect, test } from 'vitest';
 import { readSettings } from '../../../server/src/platform/settings';
 import { serverForFile } from '../../support/server-for-file';
@@ -49,4 +50,12 @@ test('the OpenAPI document describes requests and replies', async () => {
   const { requestBody, responses } = paths['/auth/signup'].post;
   expect(requestBody.content['application/json'].schema.required).toEqual(['email', 'password', 'dob']);
   expect(responses[200].content['application/json'].schema.properties).toHaveProperty('accessToken');
+});
+
+test('the OpenAPI document has an operation for every endpoint and for the socket', async () => {
+  const { paths } = await server.client().openApi();
+  const operations = Object.values(paths).flatMap((pathItem) => Object.values(pathItem));
+  expect(operations.map(({ operationId }) => operationId).sort()).toEqual(
+    [...Object.keys(endpoints), 'openSocket'].sort(),
+  );
 });
