@@ -15,13 +15,13 @@ import { profiles } from './features/profiles';
 import { safety } from './features/safety';
 import { subscriptions } from './features/subscriptions';
 import { views } from './features/views';
-import { runChores, scheduleChores } from './platform/chores';
+import { runChores, startTaskScheduler } from './platform/chores';
 import type { Context } from './platform/context';
 import { createHttp } from './platform/http';
 import { openContext } from './platform/open-context';
 import type { Adapters } from './platform/ports';
 import { createRouter } from './platform/router';
-import { serviceRoutes } from './platform/service-routes';
+import { registerServiceRoutes } from './platform/service-routes';
 import type { Settings } from './platform/settings';
 
 const FEATURES = [
@@ -44,6 +44,8 @@ const FEATURES = [
 ];
 const WORKERS = FEATURES.flatMap((feature) => feature.workers ?? []);
 const CHORES = FEATURES.flatMap((feature) => feature.chores ?? []);
+// After a restart every client reconnects at once. Node's default of 511 makes the kernel drop most attempts.
+const LISTEN_BACKLOG = 4096;
 
 export interface RunningServer {
   ctx: Context;
@@ -71,7 +73,7 @@ export async function startServer(settings: Settings, adapters: Adapters): Promi
 
     if (settings.ROLE !== 'api') {
       for (const { queue, handle } of WORKERS) jobs.work(queue, (job) => handle(ctx, job));
-      stops.push(scheduleChores(ctx, CHORES));
+      stops.push(startTaskScheduler(ctx, CHORES));
     }
 
     // A worker listens too, for its health check alone.
@@ -79,9 +81,9 @@ export async function startServer(settings: Settings, adapters: Adapters): Promi
     stops.push(() => http.close());
     const authenticate = createAuthenticator(ctx);
     const api = { ctx, http, bus, authenticate, route: createRouter(http, authenticate) };
-    serviceRoutes(api);
+    registerServiceRoutes(api);
     if (settings.ROLE !== 'worker') for (const feature of FEATURES) await feature.routes?.(api);
-    await http.listen({ host: settings.HOST, port: settings.PORT });
+    await http.listen({ host: settings.HOST, port: settings.PORT, backlog: LISTEN_BACKLOG });
 
     return { ctx, runChores: () => runChores(ctx, CHORES), stop };
   } catch (error) {

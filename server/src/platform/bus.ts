@@ -2,7 +2,7 @@ import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { ServerEvent } from '@second-take/contract';
 import type { Logger } from 'pino';
-import { openLine } from './bus-line';
+import { type BusConnection, openBusConnection } from './bus-connection';
 
 /** What one server process tells all of them, itself included. */
 export type Signal =
@@ -10,83 +10,95 @@ export type Signal =
   /** Close the member's sockets: all of them, or those of one sign-in. */
   | { type: 'disconnect'; userId: string; signInId?: string }
   | { type: 'job'; queue: string }
-  /** Signals may have been lost, so whoever relies on them must catch up. */
-  | { type: 'gap' };
+  /** Signals may have been lost, so the members in `to` (by default, all) must catch up. */
+  | { type: 'gap'; to?: string[] };
 
 export interface Bus {
   send: (signal: Signal) => void;
   subscribe(listener: (signal: Signal) => void): void;
+  isConnected(): boolean;
   stop(): Promise<void>;
 }
 
-const RETRY_MS = 500;
-const ROLL_CALL_MS = 2000;
-// A NOTIFY costs about the same for one signal as for fifty, so after each one the next gathers for a moment.
-const GATHER_MS = 4;
+const RECONNECT_DELAY_MS = 500;
+const PEER_CHECK_INTERVAL_MS = 2000;
+// A NOTIFY costs about the same for one signal as for fifty, so a busy process batches them.
+const MIN_PUBLISH_INTERVAL_MS = 4;
 
-export async function startBus(address: string, log: Logger): Promise<Bus> {
+export async function startBus(databaseUrl: string, log: Logger): Promise<Bus> {
   const listeners: ((signal: Signal) => void)[] = [];
-  const deliver = (signal: Signal) => listeners.forEach((listener) => listener(signal));
-  const waiting: Signal[] = [];
-  const alarm = new EventEmitter();
-  let rollCallDue = false;
-  let stopping = false;
+  const pendingSignals: Signal[] = [];
+  const workEvents = new EventEmitter();
+  let isPeerCheckDue = false;
+  let isConnected = false;
+  let isStopping = false;
 
-  function send(signal: Signal): void {
-    waiting.push(signal);
-    alarm.emit('wake');
-    deliver(signal);
+  function notifyListeners(signal: Signal): void {
+    for (const listener of listeners) listener(signal);
   }
 
-  function callRoll(): void {
-    rollCallDue = true;
-    alarm.emit('wake');
+  function sendSignal(signal: Signal): void {
+    pendingSignals.push(signal);
+    workEvents.emit('work');
+    notifyListeners(signal);
   }
 
-  const open = () => openLine(address, { item: deliver, lost: callRoll });
+  function requestPeerCheck(): void {
+    isPeerCheckDue = true;
+    workEvents.emit('work');
+  }
 
-  async function serve(line: Awaited<ReturnType<typeof open>>): Promise<void> {
+  // After a connection error the peer check fails, which starts the reconnect.
+  const openConnection = () =>
+    openBusConnection(databaseUrl, { onItem: notifyListeners, onError: requestPeerCheck });
+
+  /** Resolves after `stop`, and rejects if the connection is lost. */
+  async function runPublishLoop(connection: BusConnection<Signal>): Promise<void> {
+    isConnected = true;
     try {
-      while (!stopping) {
-        if (rollCallDue) {
-          rollCallDue = false;
-          // A process that dies between a commit and its signal cannot report the loss itself.
-          if (await line.anyVanished()) deliver({ type: 'gap' });
-        } else if (waiting.length > 0) {
-          await Promise.all([line.publish(waiting.splice(0), { leaving: false }), sleep(GATHER_MS)]);
-        } else await once(alarm, 'wake');
+      while (!isStopping) {
+        if (isPeerCheckDue) {
+          isPeerCheckDue = false;
+          // A process that crashes between a commit and its signal cannot report the loss itself.
+          if (await connection.detectLostPeer()) notifyListeners({ type: 'gap' });
+        } else if (pendingSignals.length > 0) {
+          const publication = connection.publishItems(pendingSignals.splice(0), { isFinal: false });
+          await Promise.all([publication, sleep(MIN_PUBLISH_INTERVAL_MS)]);
+        } else await once(workEvents, 'work');
       }
-      await line.publish(waiting.splice(0), { leaving: true });
+      await connection.publishItems(pendingSignals.splice(0), { isFinal: true });
     } finally {
-      await line.close();
+      isConnected = false;
+      await connection.close();
     }
   }
 
-  async function reconnect(): Promise<void> {
-    await sleep(RETRY_MS);
-    waiting.length = 0;
-    const line = await open();
-    send({ type: 'gap' });
-    await serve(line);
+  async function restartPublishLoop(): Promise<void> {
+    await sleep(RECONNECT_DELAY_MS);
+    pendingSignals.length = 0;
+    const connection = await openConnection();
+    sendSignal({ type: 'gap' });
+    await runPublishLoop(connection);
   }
 
-  async function keepServing(first: Promise<void>): Promise<void> {
-    const report = (err: unknown) => log.warn({ err }, 'signal connection lost');
-    await first.catch(report);
-    while (!stopping) await reconnect().catch(report);
+  async function supervisePublishLoop(firstConnection: BusConnection<Signal>): Promise<void> {
+    const logError = (err: unknown) => log.warn({ err }, 'signal connection lost');
+    await runPublishLoop(firstConnection).catch(logError);
+    while (!isStopping) await restartPublishLoop().catch(logError);
   }
 
-  const serving = keepServing(serve(await open()));
-  const rollCalls = setInterval(callRoll, ROLL_CALL_MS).unref();
+  const publishLoop = supervisePublishLoop(await openConnection());
+  const peerCheckTimer = setInterval(requestPeerCheck, PEER_CHECK_INTERVAL_MS).unref();
 
   return {
-    send,
+    send: sendSignal,
     subscribe: (listener) => listeners.push(listener),
+    isConnected: () => isConnected,
     async stop() {
-      stopping = true;
-      clearInterval(rollCalls);
-      alarm.emit('wake');
-      await serving;
+      isStopping = true;
+      clearInterval(peerCheckTimer);
+      workEvents.emit('work');
+      await publishLoop;
     },
   };
 }

@@ -16,16 +16,20 @@ export function runChores(ctx: Context, chores: Chore[]): Promise<void> {
   });
 }
 
-/** Returns a function that stops the rounds, waiting for one under way. */
-export function scheduleChores(ctx: Context, chores: Chore[]): () => Promise<void> {
-  let round: Promise<void> | undefined;
-  const timer = setInterval(() => {
-    round ??= runChores(ctx, chores)
-      .catch((err: unknown) => ctx.log.warn({ err }, 'chores skipped'))
-      .finally(() => (round = undefined));
-  }, MINUTE);
+/** Runs `tasks` now and then every minute. The returned function stops that, and waits for a run in progress. */
+export function startTaskScheduler(ctx: Context, tasks: Chore[]): () => Promise<void> {
+  let currentRun: Promise<void> | undefined;
+
+  function startRun(): void {
+    currentRun ??= runChores(ctx, tasks)
+      .catch((err: unknown) => ctx.log.warn({ err }, 'scheduled tasks skipped'))
+      .finally(() => (currentRun = undefined));
+  }
+
+  startRun();
+  const timer = setInterval(startRun, MINUTE);
   return async () => {
     clearInterval(timer);
-    await round;
+    await currentRun;
   };
 }

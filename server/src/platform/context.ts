@@ -20,16 +20,31 @@ export interface Context extends Adapters {
   signal: (signal: Signal) => void;
 }
 
+function listRecipientIds(signal: Signal): string[] {
+  if (signal.type === 'event') return signal.to;
+  return signal.type === 'disconnect' ? [signal.userId] : [];
+}
+
 /** Joins the caller's transaction if there is one. */
 export async function inTransaction<Result>(
   ctx: Context,
   work: (tx: Context) => Promise<Result>,
 ): Promise<Result> {
   if (ctx.db.isTransaction) return work(ctx);
-  const held: Signal[] = [];
-  const result = await ctx.db
-    .transaction()
-    .execute((db) => work({ ...ctx, db, signal: (signal) => held.push(signal) }));
-  for (const signal of held) ctx.signal(signal);
-  return result;
+  let signalsAtCommit: Signal[] = [];
+  try {
+    const result = await ctx.db.transaction().execute(async (db) => {
+      const signals: Signal[] = [];
+      const output = await work({ ...ctx, db, signal: (signal) => signals.push(signal) });
+      signalsAtCommit = signals;
+      return output;
+    });
+    for (const signal of signalsAtCommit) ctx.signal(signal);
+    return result;
+  } catch (error) {
+    // A COMMIT that lost its connection may still have succeeded, so the recipients must refetch.
+    if (signalsAtCommit.length > 0)
+      ctx.signal({ type: 'gap', to: signalsAtCommit.flatMap(listRecipientIds) });
+    throw error;
+  }
 }

@@ -9,6 +9,17 @@ import { answerError } from './http-errors';
 import { describeRoutes } from './openapi';
 import { MINUTE } from './time';
 
+const IDLE_SWEEP_INTERVAL_MS = 100;
+
+/** Node closes only the connections that are idle when shutdown begins. The rest would stay for the keep-alive timeout. */
+function closeIdleConnectionsDuringShutdown(http: FastifyInstance): void {
+  http.addHook('preClose', (done) => {
+    const timer = setInterval(() => http.server.closeIdleConnections(), IDLE_SWEEP_INTERVAL_MS).unref();
+    http.server.once('close', () => clearInterval(timer));
+    done();
+  });
+}
+
 export async function createHttp({ settings, log }: Context): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = log;
   const http = Fastify({
@@ -23,6 +34,7 @@ export async function createHttp({ settings, log }: Context): Promise<FastifyIns
     frameworkErrors: answerError,
   });
 
+  closeIdleConnectionsDuringShutdown(http);
   http.setValidatorCompiler(validatorCompiler);
   http.setSerializerCompiler(serializerCompiler);
   http.setErrorHandler(answerError);

@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { ServerEvent } from '@second-take/contract';
 import fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
+import { insertMessage } from '../../../server/src/features/chat/store-message';
 import { addCouple, addMatch } from '../../support/couple';
 import { addMember } from '../../support/members';
+import { lockRow, waitForBlockedQueries } from '../../support/row-locks';
 import { serverForFile } from '../../support/server-for-file';
 import { openSocket } from '../../support/socket-client';
 
@@ -229,4 +231,50 @@ test('a message whose commit went unconfirmed reaches the other person on its re
   expect((await his.next('message.new')).message).toMatchObject({ seq: 1, body: 'a secret' });
   expect(server.logLines.join()).toContain('frame failed');
   expect(server.logLines.join()).not.toContain('a secret');
+});
+
+test('a locked match delays only its own messages', async () => {
+  const [lockedChat, otherChat] = await Promise.all([chatting(), chatting()]);
+  const unlockRow = await lockRow(server, 'matches', lockedChat.matchId);
+  const delayedMessage = lockedChat.hers.say(lockedChat.conversationId, 'delayed');
+  await waitForBlockedQueries(server, 1);
+  expect(await otherChat.hers.say(otherChat.conversationId, 'immediate')).toMatchObject({ seq: 1 });
+  await unlockRow();
+  expect(await delayedMessage).toMatchObject({ seq: 1 });
+});
+
+test('any concurrent drafts are stored once per sender and tempId, and each caller gets its own row', async () => {
+  const { ana, ben, conversationId } = await addCouple(server);
+  const cleo = await addMember(server);
+  const secondConversationId = (await addMatch(server, ana, cleo)).conversationId;
+  const authors = fc.constantFrom(
+    { senderId: ana.id, conversationId },
+    { senderId: ben.id, conversationId },
+    { senderId: ana.id, conversationId: secondConversationId },
+    { senderId: cleo.id, conversationId: secondConversationId },
+  );
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(fc.tuple(authors, fc.nat(2)), { minLength: 3, maxLength: 12 }),
+      async (sends) => {
+        const runId = randomUUID();
+        const drafts = sends.map(([author, key], index) => ({
+          ...author,
+          tempId: `${runId} ${key}`,
+          body: `{"${index}",\\}`,
+        }));
+        const results = await Promise.all(drafts.map((draft) => insertMessage(server.ctx, draft)));
+
+        const rows = await server.db
+          .selectFrom('messages')
+          .selectAll()
+          .where('tempId', 'like', `${runId}%`)
+          .execute();
+        expect(rows).toHaveLength(new Set(drafts.map(({ senderId, tempId }) => senderId + tempId)).size);
+        expect(results.filter(Boolean)).toHaveLength(rows.length);
+        for (const row of rows) expect(results).toContainEqual(expect.objectContaining(row));
+      },
+    ),
+    { seed: 9, numRuns: 25 },
+  );
 });

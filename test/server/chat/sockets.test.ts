@@ -1,8 +1,10 @@
 import { once } from 'node:events';
 import { SOCKET_CLOSE } from '@second-take/contract';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { WebSocket } from 'ws';
 import { startSignIn } from '../../../server/src/features/accounts';
+import { inTransaction } from '../../../server/src/platform/context';
 import { MINUTE } from '../../../server/src/platform/time';
 import { addCouple } from '../../support/couple';
 import { suspend } from '../../support/endings';
@@ -101,4 +103,28 @@ test('typing is passed on 120 times a minute at most', async () => {
   await hers.say(conversationId, 'at last');
   await his.next('message.new');
   expect(his.received('typing')).toHaveLength(120);
+});
+
+test('the recipient of an event is told to catch up when the connection is lost at commit', async () => {
+  const member = await addMember(server);
+  const socket = await openSocket(server, member);
+  const transaction = inTransaction(server.ctx, async (tx) => {
+    tx.signal({ type: 'event', to: [member.id], event: { type: 'me.changed' } });
+    const { rows } = await sql`select pg_backend_pid() as pid`.execute(tx.db);
+    await server.ctx.pool.query('select pg_terminate_backend($1, 10000)', [rows[0].pid]);
+  });
+  await expect(transaction).rejects.toThrow();
+  expect(await socket.closed).toBe(SOCKET_CLOSE.catchUp);
+});
+
+test('a transaction that rolls back sends no event', async () => {
+  const member = await addMember(server);
+  const socket = await openSocket(server, member);
+  const transaction = inTransaction(server.ctx, async (tx) => {
+    tx.signal({ type: 'event', to: [member.id], event: { type: 'me.changed' } });
+    throw new Error('Rolled back');
+  });
+  await expect(transaction).rejects.toThrow('Rolled back');
+  await socket.settle();
+  expect(socket.events).toEqual([{ type: 'pong' }]);
 });

@@ -32,9 +32,10 @@ export function createHub(clock: Clock) {
     }
   }
 
-  function makeAllCatchUp(): void {
-    for (const [place, socket] of all().entries()) {
-      setTimeout(() => socket.close(SOCKET_CLOSE.catchUp), place * CATCH_UP_SPACING_MS).unref();
+  function requestCatchUp({ to }: Extract<Signal, { type: 'gap' }>): void {
+    const sockets = to ? to.flatMap(socketsOf) : all();
+    for (const [index, socket] of sockets.entries()) {
+      setTimeout(() => socket.close(SOCKET_CLOSE.catchUp), index * CATCH_UP_SPACING_MS).unref();
     }
   }
 
@@ -52,7 +53,7 @@ export function createHub(clock: Clock) {
     obey(signal: Signal) {
       if (signal.type === 'event') forward(signal);
       else if (signal.type === 'disconnect') disconnect(signal);
-      else if (signal.type === 'gap') makeAllCatchUp();
+      else if (signal.type === 'gap') requestCatchUp(signal);
     },
     async drain() {
       clearInterval(checks);

@@ -72,7 +72,9 @@ export async function serveSockets(
       wire.once('close', () => hub.remove(socket));
       // A sign-out during the handshake found no socket to close.
       if (revocations !== admission.revocationsBefore) {
-        await requireMember(request).catch(() => socket.close(SOCKET_CLOSE.accessEnded));
+        await requireMember(request).catch((error: unknown) =>
+          socket.close(error instanceof Refusal ? SOCKET_CLOSE.accessEnded : SOCKET_CLOSE.catchUp),
+        );
       }
     },
   });
