@@ -37,7 +37,7 @@ test('a forgotten password is replaced with a mailed code', async ({ harness }) 
   await pressButton(page, 'Sign in');
   await getField(page, 'E-mail').fill(EMAIL);
 
-  await pressButton(page, 'Forgot your password?');
+  await pressButton(page, 'Forgot password?');
   await pressButton(page, 'Send the code');
   await pasteMailedCode(harness, page);
   await getField(page, 'New password').fill(password);

@@ -38,7 +38,7 @@ export function AgeGateScreen({ navigation, route: { params } }: ScreenProps<'Ag
   return (
     <StepFrame
       title="When were you born?"
-      help="Second Take is for adults. People see your age, never your birthday."
+      help="People see your age, never your birthday."
       footer={<Button label="Continue" onPress={submit} />}
     >
       <InlineNotice message={params && `There’s no account for ${params.email} yet. Let’s make one.`} />

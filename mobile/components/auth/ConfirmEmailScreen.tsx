@@ -15,7 +15,7 @@ const EXISTING_ACCOUNT_MESSAGE =
   'You already had an account with this address, so we signed you in to it. Its password and profile are unchanged.';
 
 export function ConfirmEmailScreen({ navigation }: ScreenProps<'ConfirmEmail'>) {
-  const { email } = useMe();
+  const { id: accountId, email } = useMe();
   const dispatch = useAppDispatch();
   const hasDeliveryFailed = useAppSelector(selectHasCodeDeliveryFailed);
   const [isCancelling, setCancelling] = useState(false);
@@ -30,7 +30,8 @@ export function ConfirmEmailScreen({ navigation }: ScreenProps<'ConfirmEmail'>) 
 
   return (
     <CodeForm
-      key={email}
+      // Correcting the address creates a new account, which resets the form and its errors.
+      key={accountId}
       title={hasDeliveryFailed ? 'No code yet' : 'Check your e-mail'}
       help={
         hasDeliveryFailed

@@ -37,7 +37,7 @@ export function PortraitCollage() {
       {/* The first stop keeps the status bar legible. */}
       <LinearGradient
         colors={[`${page}80`, `${page}00`, `${page}00`, page]}
-        locations={[0, 0.14, 0.58, 0.96]}
+        locations={[0, 0.14, 0.76, 0.96]}
         style={StyleSheet.absoluteFill}
       />
     </View>

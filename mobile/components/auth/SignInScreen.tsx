@@ -21,30 +21,26 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <View>
-        <FormTextField
-          control={control}
-          name="password"
-          label="Password"
-          kind="password"
-          autoComplete="current-password"
-          enterKeyHint="go"
-          onSubmitEditing={submit}
-        />
-        <View className="items-end">
-          <TextLink
-            label="Forgot your password?"
-            onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
-          />
-        </View>
-      </View>
-      <View className="-mb-6 grow justify-end">
+      <FormTextField
+        control={control}
+        name="password"
+        label="Password"
+        kind="password"
+        autoComplete="current-password"
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+      />
+      <View className="flex-row flex-wrap justify-between gap-2">
         <Button
+          compact
           variant="secondary"
-          icon="mail"
           label="E-mail me a code"
           busy={isSendingCode}
           onPress={sendCode}
+        />
+        <TextLink
+          label="Forgot password?"
+          onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
         />
       </View>
     </StepFrame>

@@ -15,7 +15,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       <View className="px-6" style={{ paddingBottom: bottom + 4 }}>
         <Wordmark size={46} />
         <Text variant="lead" className="pt-1">
-          Hear their laugh before you swipe. Every profile opens with a short video.
+          Hear their laugh before you swipe. Every&nbsp;profile opens with a short video.
         </Text>
         <View className="gap-2.5 pb-4 pt-6">
           <Button label="Get started" onPress={() => navigation.navigate('AgeGate')} />

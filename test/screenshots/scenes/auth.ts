@@ -83,7 +83,7 @@ export default {
     await harness.setOffline(page, false);
     await expect(page.getByRole('button', { name: 'Retry' })).toBeHidden();
 
-    await pressButton(page, 'Forgot your password?');
+    await pressButton(page, 'Forgot password?');
     const message = 'You’ve asked for several codes. Try again in 42 minutes.';
     const restoreEndpoint = await failEndpoint(page, 'requestCode', { code: 'too_fast', message });
     await pressButton(page, 'Send the code');
