@@ -135,6 +135,24 @@ test('an edit’s reply is cached at once, and a slower, older /me does not undo
   expect(app.select(selectMe).profile.bio).toBe('New bio');
 });
 
+test('two edits whose responses arrive out of order both end up in the cache', async () => {
+  const { server, app } = await startSignedInApp();
+  await refetchMe(app);
+  const respondImmediately = server.routes['/me/profile'];
+  const releaseFirstResponse = server.holdResponses('/me/profile');
+  const firstEdit = app.dispatch(updateProfile.initiate({ body: { bio: 'New bio' } }));
+  await expect.poll(() => server.getRequests('/me/profile')).toHaveLength(1);
+  server.routes['/me/profile'] = respondImmediately;
+  await app.dispatch(updateProfile.initiate({ body: { displayName: 'Anita' } }));
+
+  releaseFirstResponse();
+  await firstEdit;
+
+  await expect
+    .poll(() => app.select(selectMe).profile)
+    .toMatchObject({ bio: 'New bio', displayName: 'Anita' });
+});
+
 test('a suspension announced by the server changes the stage', async () => {
   const { server, app } = await startSignedInApp();
   await refetchMe(app);
