@@ -6,6 +6,9 @@ const AGE_STEP_YEARS = 5;
 /** The highest selectable age includes everyone older. */
 export const formatMaxAge = (age: number): string => (age === LIMITS.age.max ? `${age}+` : String(age));
 
+export const formatAgeRange = ({ ageMin, ageMax }: Preferences): string =>
+  `${ageMin}–${formatMaxAge(ageMax)}`;
+
 /** `preferences` with the next larger distance, or null at the maximum. */
 export function widenDistance(preferences: Preferences): Preferences | null {
   const maxKm = DISTANCE_STEPS_KM.find((stepKm) => stepKm > preferences.maxKm);

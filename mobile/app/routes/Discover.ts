@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { DiscoverScreen as default } from '@/components/discover/DiscoverScreen';

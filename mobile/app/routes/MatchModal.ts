@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { MatchModalScreen as default } from '@/components/match/MatchModalScreen';

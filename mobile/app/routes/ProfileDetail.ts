@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { ProfileDetailScreen as default } from '@/components/profileDetail/ProfileDetailScreen';

@@ -77,7 +77,7 @@ export function CardFace({
         />
       )}
       <LinearGradient colors={SCRIM_COLORS} style={styles.scrim} />
-      <CardPlaybackControls playback={playback} canPress={canPress} />
+      {videoMode === 'play' && <CardPlaybackControls playback={playback} canPress={canPress} />}
       {!playback.hasFailed && <ProgressLine progress={progress} />}
 
       <View style={styles.footer}>
@@ -89,6 +89,7 @@ export function CardFace({
           {onOpenProfile ? (
             <Touchable
               aria-label={`${card.displayName}, ${card.age}. ${formatDistanceAndIntent(card)}. Open profile`}
+              tabIndex={videoMode === 'play' ? 0 : -1}
               onPress={() => {
                 if (canPress()) onOpenProfile();
               }}

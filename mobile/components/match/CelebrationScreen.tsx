@@ -1,10 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import { useId, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
-import { Text } from '@/components/ui';
+import { LightStatusBar, Text } from '@/components/ui';
 import { ThemeScope, useTheme } from '@/context/theme';
 
 function Glow() {
@@ -35,10 +33,9 @@ interface CelebrationScreenProps {
 /** The layout of a match or a mutual yes. It is dark in both themes. */
 export function CelebrationScreen({ title, subtitle, footer, children }: CelebrationScreenProps) {
   const { top, bottom } = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   return (
     <ThemeScope scheme="dark" className="flex-1 bg-page">
-      {isFocused && <StatusBar style="light" />}
+      <LightStatusBar />
       <Glow />
       <View className="flex-1" style={{ paddingTop: top, paddingBottom: bottom }}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={{ flexGrow: 1 }} tabIndex={0}>
