@@ -1,5 +1,6 @@
 import type { Card } from '@second-take/contract';
 import { useState } from 'react';
+import { usePhotoPrefetch } from '@/hooks/discover/usePhotoPrefetch';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useMe } from '@/hooks/useMe';
 import type { Swipe } from '@/store/deck/slice';
@@ -17,10 +18,13 @@ function describeSwipe({ card, action }: Swipe, nextCard: Card | undefined): str
 }
 
 /** Renders the next, top and exiting cards. Keys keep each card's player alive as its role changes. */
-export function CardStack({ cards: [topCard, nextCard], exitingSwipe, cardWidth }: CardStackProps) {
+export function CardStack({ cards, exitingSwipe, cardWidth }: CardStackProps) {
+  const [topCard, nextCard] = cards;
   const myInterestIds = useMe().profile.interests;
   const [bufferedUserId, setBufferedUserId] = useState<string | null>(null);
+  const isTopBuffered = bufferedUserId === topCard?.userId;
   const sharedProps = { cardWidth, myInterestIds, onBuffered: setBufferedUserId };
+  usePhotoPrefetch(cards, isTopBuffered);
   useAnnouncement(exitingSwipe ? describeSwipe(exitingSwipe, topCard) : undefined);
 
   return [
@@ -29,7 +33,7 @@ export function CardStack({ cards: [topCard, nextCard], exitingSwipe, cardWidth 
       <SwipeCard
         key={nextCard.userId}
         card={nextCard}
-        videoMode={bufferedUserId === topCard?.userId ? 'preload' : 'poster'}
+        videoMode={isTopBuffered ? 'preload' : 'poster'}
         {...sharedProps}
       />
     ),

@@ -10,7 +10,7 @@ interface IntroVideoProps extends Omit<VideoSurfaceProps, 'contentFit'> {
   /** When false, only the poster is rendered and no player exists. */
   shouldLoad: boolean;
   hasFailed: boolean;
-  /** Replaces the video when `hasFailed`. */
+  /** Replaces the video when `hasFailed`. The small rendition is used, because the deck caches it. */
   fallbackPhoto?: ProfilePhoto;
 }
 
@@ -51,7 +51,7 @@ export function IntroVideo({
       )}
       {hasFailed && fallbackPhoto && (
         <Photo
-          uri={fallbackPhoto.url}
+          uri={fallbackPhoto.smallUrl}
           thumbhash={fallbackPhoto.thumbhash}
           focus={fallbackPhoto.focus}
           className="absolute inset-0"
