@@ -1,1 +1,1 @@
-export const createFakeCapture = () => ({});
+export { createFakeCapture } from '../../app-logic/support/fakeCapture';
