@@ -14,7 +14,8 @@ import { SLIDE_UP_OPTIONS, Stack } from '@/app/stack';
 export const studioFlow = (
   <Stack.Group>
     <Stack.Screen name="Recorder" component={Recorder} options={SLIDE_UP_OPTIONS} />
-    <Stack.Screen name="TrimIntro" component={TrimIntro} />
+    {/* The iOS back gesture would conflict with dragging the start handle. */}
+    <Stack.Screen name="TrimIntro" component={TrimIntro} options={{ gestureEnabled: false }} />
     <Stack.Screen name="PreviewIntro" component={PreviewIntro} />
   </Stack.Group>
 );

@@ -1,22 +1,31 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { SetupStep } from '@second-take/contract';
-import { useState } from 'react';
-import { Stack } from '@/app/stack';
-import { PlaceholderScreen } from '@/components/shell/PlaceholderScreen';
+import EditAbout from '@/app/routes/EditAbout';
+import EditBio from '@/app/routes/EditBio';
+import EditInterests from '@/app/routes/EditInterests';
+import EditIntro from '@/app/routes/EditIntro';
+import EditPhotos from '@/app/routes/EditPhotos';
+import GoLive from '@/app/routes/GoLive';
+import Location from '@/app/routes/Location';
+import { FADE_OPTIONS, Stack } from '@/app/stack';
 import type { SetupRoutes } from '@/constants/routes/profile';
-import { useMe } from '@/hooks/useMe';
+import { useSetupHistory } from '@/hooks/profile/useSetupHistory';
 
 const Steps = createNativeStackNavigator<SetupRoutes>();
 
 function SetupSteps() {
-  const [initialStep] = useState(useMe().setupStep ?? undefined);
+  const isHistoryRestored = useSetupHistory();
+  if (!isHistoryRestored) return null;
   return (
-    <Steps.Navigator initialRouteName={initialStep} screenOptions={{ headerShown: false }}>
-      {SetupStep.options.map((step) => (
-        <Steps.Screen key={step} name={step} component={PlaceholderScreen} />
-      ))}
+    <Steps.Navigator screenOptions={{ headerShown: false }}>
+      <Steps.Screen name="about" component={EditAbout} />
+      <Steps.Screen name="photos" component={EditPhotos} />
+      <Steps.Screen name="intro" component={EditIntro} />
+      <Steps.Screen name="bio" component={EditBio} />
+      <Steps.Screen name="interests" component={EditInterests} />
+      <Steps.Screen name="location" component={Location} />
+      <Steps.Screen name="preferences" component={GoLive} />
     </Steps.Navigator>
   );
 }
 
-export const setupFlow = <Stack.Screen name="Setup" component={SetupSteps} />;
+export const setupFlow = <Stack.Screen name="Setup" component={SetupSteps} options={FADE_OPTIONS} />;

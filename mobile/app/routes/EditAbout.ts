@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { AboutScreen as default } from '@/components/onboarding/AboutScreen';

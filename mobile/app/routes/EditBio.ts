@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { BioScreen as default } from '@/components/onboarding/BioScreen';

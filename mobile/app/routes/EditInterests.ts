@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { InterestsScreen as default } from '@/components/onboarding/InterestsScreen';

@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { IntroScreen as default } from '@/components/intro/IntroScreen';

@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { PhotosScreen as default } from '@/components/photos/PhotosScreen';

@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { EditProfileScreen as default } from '@/components/editProfile/EditProfileScreen';

@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { LocationScreen as default } from '@/components/onboarding/LocationScreen';

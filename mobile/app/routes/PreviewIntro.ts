@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { PreviewScreen as default } from '@/components/intro/PreviewScreen';

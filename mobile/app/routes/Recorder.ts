@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { RecorderScreen as default } from '@/components/intro/RecorderScreen';

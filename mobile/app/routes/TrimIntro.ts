@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { TrimScreen as default } from '@/components/intro/TrimScreen';

@@ -3,7 +3,6 @@ import { useRealtime } from '@/hooks/chat/useRealtime';
 import { useDateReminders } from '@/hooks/dates/useDateReminders';
 import { useMutualYesCelebration } from '@/hooks/dates/useMutualYesCelebration';
 import { useDeckSync } from '@/hooks/discover/useDeckSync';
-import { useUploadRunner } from '@/hooks/profile/useUploadRunner';
 import { useMeSubscription } from '@/hooks/shell/useMeSubscription';
 import { useTimeZoneSync } from '@/hooks/shell/useTimeZoneSync';
 import { useAppSelector } from '@/store/hooks';
@@ -16,7 +15,6 @@ function SignedInTasks() {
 
 function SetupAndMemberTasks() {
   useRealtime();
-  useUploadRunner();
   useTimeZoneSync();
   return null;
 }

@@ -1,5 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { SetupStep } from '@second-take/contract';
+import type { Intro, SetupStep } from '@second-take/contract';
+import type { Clip, LocalImage } from '@/utils/localMedia';
+import type { TrimRange } from '@/utils/trimRange';
 
 export type SetupRoutes = Record<SetupStep, undefined>;
 
@@ -7,8 +9,11 @@ export type ProfileRoutes = {
   Setup: NavigatorScreenParams<SetupRoutes> | undefined;
 
   Recorder: undefined;
-  TrimIntro: undefined;
-  PreviewIntro: undefined;
+  /** `recordedPrompt` is set only for a clip from the recorder. */
+  TrimIntro: { clip: Clip & { durationSec: number }; recordedPrompt?: string };
+  PreviewIntro:
+    | { source: 'device'; clip: Clip & { poster: LocalImage }; range: TrimRange; prompt: string | null }
+    | { source: 'draft' | 'published'; intro: Intro };
 
   EditProfile: undefined;
   EditAbout: undefined;

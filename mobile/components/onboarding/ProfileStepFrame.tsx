@@ -1,0 +1,67 @@
+import type { SetupStep } from '@second-take/contract';
+import { useState, type ReactNode } from 'react';
+import { DiscardGuard } from '@/components/forms/DiscardGuard';
+import { Button, InlineNotice, StepFrame } from '@/components/ui';
+import { useProfileStep } from '@/hooks/profile/useProfileStep';
+import { getStepsUpTo } from '@/utils/setupSteps';
+import { IntroStatusBar } from './IntroStatusBar';
+import { LeaveSetupSheet } from './LeaveSetupSheet';
+
+interface StepContent {
+  title: string;
+  help: string;
+  children: ReactNode;
+}
+
+/** The layout of a setup step, and of the same screen under Edit profile. */
+export function ProfileStepFrame({
+  step,
+  footer,
+  ...content
+}: StepContent & { step: SetupStep; footer: ReactNode }) {
+  const { isSetup, progress } = useProfileStep(step);
+  const [isLeaveSheetOpen, setIsLeaveSheetOpen] = useState(false);
+  const isFirstSetupStep = isSetup && step === 'about';
+  const isAfterIntroStep = isSetup && !getStepsUpTo('intro').includes(step);
+
+  return (
+    <>
+      <StepFrame
+        {...content}
+        progress={progress}
+        exit={isFirstSetupStep ? 'close' : 'back'}
+        onExit={isFirstSetupStep ? () => setIsLeaveSheetOpen(true) : undefined}
+        footer={
+          <>
+            {isAfterIntroStep && <IntroStatusBar />}
+            {footer}
+          </>
+        }
+      />
+      {isFirstSetupStep && (
+        <LeaveSetupSheet isOpen={isLeaveSheetOpen} onClose={() => setIsLeaveSheetOpen(false)} />
+      )}
+    </>
+  );
+}
+
+interface ProfileFormFrameProps extends StepContent {
+  form: { step: SetupStep; submit: () => void; busy: boolean; dirty: boolean; error: string | undefined };
+}
+
+/** A `ProfileStepFrame` whose button submits `form`. */
+export function ProfileFormFrame({ form, children, ...content }: ProfileFormFrameProps) {
+  const { isSetup } = useProfileStep(form.step);
+  const footer = (
+    <>
+      <InlineNotice tone="error" message={form.error} />
+      <Button label={isSetup ? 'Continue' : 'Save'} busy={form.busy} onPress={form.submit} />
+    </>
+  );
+  return (
+    <ProfileStepFrame {...content} step={form.step} footer={footer}>
+      {children}
+      <DiscardGuard isDirty={form.dirty && !form.busy} />
+    </ProfileStepFrame>
+  );
+}

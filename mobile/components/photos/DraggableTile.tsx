@@ -1,0 +1,63 @@
+import { selectionAsync } from 'expo-haptics';
+import type { ReactNode } from 'react';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import type { Slot } from '@/utils/photoGrid';
+
+// A drag starts after a long press, so that a swipe still scrolls the screen.
+const LONG_PRESS_MS = 220;
+const TIMING = { duration: 200 };
+
+interface DraggableTileProps {
+  slot: Slot;
+  isEnabled: boolean;
+  /** Receives the pointer's position in the grid. */
+  onDragMove: (x: number, y: number) => void;
+  onDrop: () => void;
+  children: ReactNode;
+}
+
+const playHaptic = () => void selectionAsync();
+
+/** Animates to `slot`. During a drag it keeps the size of `slot` and is centred on the pointer. */
+export function DraggableTile({ slot, isEnabled, onDragMove, onDrop, children }: DraggableTileProps) {
+  const { left, top, width, height } = slot;
+  const dragOrigin = useSharedValue({ x: 0, y: 0 });
+  const pointer = useSharedValue<{ x: number; y: number } | null>(null);
+
+  const pan = Gesture.Pan()
+    .enabled(isEnabled)
+    .activateAfterLongPress(LONG_PRESS_MS)
+    .onStart(({ x, y }) => {
+      dragOrigin.set({ x: left + x, y: top + y });
+      scheduleOnRN(playHaptic);
+    })
+    .onUpdate(({ translationX, translationY }) => {
+      const x = dragOrigin.get().x + translationX;
+      const y = dragOrigin.get().y + translationY;
+      pointer.set({ x, y });
+      scheduleOnRN(onDragMove, x, y);
+    })
+    .onEnd(() => {
+      pointer.set(null);
+      scheduleOnRN(onDrop);
+    });
+
+  const animatedStyle = useAnimatedStyle(() => {
+    const position = pointer.get();
+    return {
+      left: position ? position.x - width / 2 : withTiming(left, TIMING),
+      top: position ? position.y - height / 2 : withTiming(top, TIMING),
+      width: withTiming(width, TIMING),
+      height: withTiming(height, TIMING),
+      zIndex: position ? 1 : 0,
+    };
+  });
+
+  return (
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <Animated.View style={[{ position: 'absolute' }, animatedStyle]}>{children}</Animated.View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,31 @@
+import { LIMITS } from '@second-take/contract';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useOrderPhotosMutation } from '@/store/profileEditing/api';
+import { toastShown } from '@/store/toast/slice';
+import { selectPhotoItems, type MediaItem } from '@/store/uploads/selectors';
+import { uploadQueued } from '@/store/uploads/slice';
+import type { LocalImage } from '@/utils/localMedia';
+import { moveItem } from '@/utils/photoGrid';
+
+export function usePhotoEditor() {
+  const dispatch = useAppDispatch();
+  const items = useAppSelector(selectPhotoItems);
+  const [orderPhotos] = useOrderPhotosMutation();
+  const freeSlotCount = Math.max(0, LIMITS.photos - items.length);
+
+  function addPhotos(files: LocalImage[]) {
+    for (const file of files.slice(0, freeSlotCount)) dispatch(uploadQueued({ kind: 'photo', file }));
+    // Older Android pickers ignore the selection limit.
+    if (files.length > freeSlotCount) {
+      dispatch(toastShown(`A profile holds ${LIMITS.photos} photos, so we added the first ${freeSlotCount}.`));
+    }
+  }
+
+  const [movePhoto] = useAsyncAction((item: MediaItem, toIndex: number) => {
+    const ids = moveItem(items, items.indexOf(item), toIndex).flatMap(({ media }) => media?.id ?? []);
+    return orderPhotos({ body: { ids } }).unwrap();
+  });
+
+  return { items, freeSlotCount, addPhotos, movePhoto };
+}

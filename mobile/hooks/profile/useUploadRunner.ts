@@ -1,2 +1,0 @@
-/** Keeps uploads going, whichever screen is open. */
-export const useUploadRunner = (): void => undefined;
