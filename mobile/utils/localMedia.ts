@@ -1,4 +1,6 @@
 import { introLengthFailure, LIMITS, type MediaKind } from '@second-take/contract';
+import type { PlayableIntro } from './cards';
+import { getRangeLength, type TrimRange } from './trimRange';
 
 export interface LocalImage {
   uri: string;
@@ -14,6 +16,21 @@ export interface Clip {
   /** Null if the device cannot decode the video, so it can be previewed only after processing. */
   poster: LocalImage | null;
 }
+
+export type TrimmableClip = Clip & { durationSec: number };
+
+export type DecodableClip = Clip & { poster: LocalImage };
+
+export const toPlayableClip = ({ uri, poster }: DecodableClip, range: TrimRange): PlayableIntro => ({
+  url: uri,
+  posterUrl: poster.uri,
+  width: poster.width,
+  height: poster.height,
+  range,
+  durationSec: getRangeLength(range),
+  prompt: null,
+  caption: null,
+});
 
 const MEGABYTE = 1024 * 1024;
 
@@ -33,7 +50,8 @@ export function getCompressionBitrate(durationSec: number | null): number {
 }
 
 export const shouldCompressVideo = (byteCount: number, durationSec: number | null): boolean =>
-  byteCount > LIMITS.shrinkVideoAboveBytes && getCompressionBitrate(durationSec) >= COMPRESSED_VIDEO.minBitrate;
+  byteCount > LIMITS.shrinkVideoAboveBytes &&
+  getCompressionBitrate(durationSec) >= COMPRESSED_VIDEO.minBitrate;
 
 export const shouldResizePhoto = (byteCount: number, { width, height }: LocalImage): boolean =>
   byteCount > RESIZE_PHOTO_ABOVE_BYTES &&

@@ -31,7 +31,9 @@ export function computeSlots(gridSize: { width: number; height: number }): Slot[
 
 /** Returns -1 if the point is outside every slot. */
 export const findSlotIndex = (slots: Slot[], x: number, y: number): number =>
-  slots.findIndex(({ left, top, width, height }) => x >= left && x <= left + width && y >= top && y <= top + height);
+  slots.findIndex(
+    ({ left, top, width, height }) => x >= left && x <= left + width && y >= top && y <= top + height,
+  );
 
 export function moveItem<Item>(items: Item[], fromIndex: number, toIndex: number): Item[] {
   const reorderedItems = [...items];

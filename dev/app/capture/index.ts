@@ -22,7 +22,8 @@ export const browserCapture: Capture = {
       () => null,
     ),
   getVideoDuration: async (uri) => (await importVideoFiles()).getVideoDuration(await readBlob(uri)),
-  compressVideo: async (uri, options) => (await importVideoFiles()).compressVideo(await readBlob(uri), options),
+  compressVideo: async (uri, options) =>
+    (await importVideoFiles()).compressVideo(await readBlob(uri), options),
   extractFrame,
   createFilePart: readBlob,
 };

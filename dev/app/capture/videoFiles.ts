@@ -1,4 +1,12 @@
-import { ALL_FORMATS, BlobSource, BufferTarget, Conversion, Input, Mp4OutputFormat, Output } from 'mediabunny';
+import {
+  ALL_FORMATS,
+  BlobSource,
+  BufferTarget,
+  Conversion,
+  Input,
+  Mp4OutputFormat,
+  Output,
+} from 'mediabunny';
 import type { CompressionOptions } from '@/services/capture/types';
 
 const openInput = (blob: Blob) => new Input({ source: new BlobSource(blob), formats: ALL_FORMATS });
@@ -14,7 +22,8 @@ export async function compressVideo(blob: Blob, options: CompressionOptions): Pr
     output: new Output({ format: new Mp4OutputFormat(), target }),
     video: async (track) => {
       const [width, height] = await Promise.all([track.getDisplayWidth(), track.getDisplayHeight()]);
-      const size = width > height ? { width: Math.min(width, maxSide) } : { height: Math.min(height, maxSide) };
+      const size =
+        width > height ? { width: Math.min(width, maxSide) } : { height: Math.min(height, maxSide) };
       return { ...size, bitrate };
     },
   });

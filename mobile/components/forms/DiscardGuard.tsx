@@ -2,8 +2,19 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useState } from 'react';
 import { Confirmation, Sheet } from '@/components/ui';
 
+const DEFAULT_TEXT = {
+  title: 'Discard your changes?',
+  message: 'What you entered here hasn’t been saved.',
+  cancelLabel: 'Keep editing',
+};
+
+interface DiscardGuardProps {
+  isDirty: boolean;
+  text?: typeof DEFAULT_TEXT;
+}
+
 /** While `isDirty`, asks for confirmation before a button, gesture or Android's Back removes the screen. */
-export function DiscardGuard({ isDirty }: { isDirty: boolean }) {
+export function DiscardGuard({ isDirty, text = DEFAULT_TEXT }: DiscardGuardProps) {
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
   usePreventRemove(isDirty, ({ data }) => setPendingAction(data.action));
@@ -20,10 +31,8 @@ export function DiscardGuard({ isDirty }: { isDirty: boolean }) {
       <Confirmation
         danger
         icon="trash"
-        title="Discard your changes?"
-        message="What you entered here hasn’t been saved."
+        {...text}
         confirmLabel="Discard"
-        cancelLabel="Keep editing"
         onConfirm={discardChanges}
         onCancel={cancelNavigation}
       />

@@ -22,10 +22,17 @@ export function AboutScreen() {
     genderGroup: genderGroup ?? undefined,
     intent: intent ?? undefined,
   });
-  const { field: intentField, fieldState: intentState } = useController({ control: form.control, name: 'intent' });
+  const { field: intentField, fieldState: intentState } = useController({
+    control: form.control,
+    name: 'intent',
+  });
 
   return (
-    <ProfileFormFrame form={form} title="About you" help="This goes on your card. You can change it any time.">
+    <ProfileFormFrame
+      form={form}
+      title="About you"
+      help="This goes on your card. You can change it any time."
+    >
       <FormTextField
         control={form.control}
         name="displayName"

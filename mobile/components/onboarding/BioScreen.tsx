@@ -9,7 +9,11 @@ const BioFields = ProfileFields.pick({ bio: true });
 export function BioScreen() {
   const form = useProfileForm('bio', BioFields, { bio: useMe().profile.bio });
   return (
-    <ProfileFormFrame form={form} title="Say a little more" help="What didn’t fit in your intro? This part is optional.">
+    <ProfileFormFrame
+      form={form}
+      title="Say a little more"
+      help="What didn’t fit in your intro? This part is optional."
+    >
       <FormTextField
         control={form.control}
         name="bio"

@@ -5,7 +5,12 @@ import type { z } from 'zod';
 import { Chip, ChipGroup, FieldError, FormTextField, Section, Text } from '@/components/ui';
 import { GENDER_GROUP_LABELS } from '@/constants/labels';
 
-export const AboutFields = ProfileFields.pick({ displayName: true, gender: true, genderGroup: true, intent: true });
+export const AboutFields = ProfileFields.pick({
+  displayName: true,
+  gender: true,
+  genderGroup: true,
+  intent: true,
+});
 type AboutValues = z.infer<typeof AboutFields>;
 
 const LISTED_LABELS = [...GENDER_LABELS.keys()];
@@ -18,7 +23,8 @@ export function GenderFields({ control }: { control: Control<AboutValues, unknow
   const hasGender = gender.value !== '';
   const [isCustom, setIsCustom] = useState(hasGender && !GENDER_LABELS.has(gender.value));
   const [isExpanded, setIsExpanded] = useState(
-    hasGender && (!COLLAPSED_LABELS.includes(gender.value) || GENDER_LABELS.get(gender.value) !== group.value),
+    hasGender &&
+      (!COLLAPSED_LABELS.includes(gender.value) || GENDER_LABELS.get(gender.value) !== group.value),
   );
 
   function selectListedLabel(label: string) {
@@ -54,7 +60,13 @@ export function GenderFields({ control }: { control: Control<AboutValues, unknow
         {!isCustom && <FieldError message={genderState.error?.message} />}
       </Section>
       {isCustom && (
-        <FormTextField control={control} name="gender" label="Your gender" limit={LIMITS.genderLabel} enterKeyHint="done" />
+        <FormTextField
+          control={control}
+          name="gender"
+          label="Your gender"
+          limit={LIMITS.genderLabel}
+          enterKeyHint="done"
+        />
       )}
       {isExpanded && (
         <Section label="Show me among">

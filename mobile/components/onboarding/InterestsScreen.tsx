@@ -49,7 +49,11 @@ export function InterestsScreen() {
         </Section>
       ))}
       {sections.length === 0 && (
-        <EmptyState icon="search" title="Nothing by that name" message="Try another word, or mention it in your bio." />
+        <EmptyState
+          icon="search"
+          title="Nothing by that name"
+          message="Try another word, or mention it in your bio."
+        />
       )}
     </ProfileFormFrame>
   );

@@ -19,7 +19,12 @@ export function LeaveSetupSheet({ isOpen, onClose }: { isOpen: boolean; onClose:
       <Menu
         title="Finish another time?"
         items={[
-          { icon: 'log-out', label: 'Sign out', detail: 'We’ll keep the steps you finished.', onPress: startSignOut },
+          {
+            icon: 'log-out',
+            label: 'Sign out',
+            detail: 'We’ll keep the steps you finished.',
+            onPress: startSignOut,
+          },
           { icon: 'trash', label: 'Delete account', danger: true, onPress: openAccountDeletion },
         ]}
         onCancel={onClose}

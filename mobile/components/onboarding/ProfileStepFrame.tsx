@@ -1,10 +1,10 @@
 import type { SetupStep } from '@second-take/contract';
 import { useState, type ReactNode } from 'react';
 import { DiscardGuard } from '@/components/forms/DiscardGuard';
+import { IntroStatusBar } from '@/components/intro/IntroStatusBar';
 import { Button, InlineNotice, StepFrame } from '@/components/ui';
-import { useProfileStep } from '@/hooks/profile/useProfileStep';
+import { useProfileStep, useSetupNavigation } from '@/hooks/profile/useProfileStep';
 import { getStepsUpTo } from '@/utils/setupSteps';
-import { IntroStatusBar } from './IntroStatusBar';
 import { LeaveSetupSheet } from './LeaveSetupSheet';
 
 interface StepContent {
@@ -19,6 +19,7 @@ export function ProfileStepFrame({
   footer,
   ...content
 }: StepContent & { step: SetupStep; footer: ReactNode }) {
+  const navigation = useSetupNavigation();
   const { isSetup, progress } = useProfileStep(step);
   const [isLeaveSheetOpen, setIsLeaveSheetOpen] = useState(false);
   const isFirstSetupStep = isSetup && step === 'about';
@@ -33,7 +34,7 @@ export function ProfileStepFrame({
         onExit={isFirstSetupStep ? () => setIsLeaveSheetOpen(true) : undefined}
         footer={
           <>
-            {isAfterIntroStep && <IntroStatusBar />}
+            {isAfterIntroStep && <IntroStatusBar onOpenDetails={() => navigation.popTo('intro')} />}
             {footer}
           </>
         }

@@ -39,7 +39,12 @@ export function AddPhotoSheet({ isOpen, maxCount, onPick, onClose }: AddPhotoShe
       <Menu
         title={isPending ? 'Preparing your photos…' : 'Add photos'}
         items={[
-          { icon: 'images', label: 'Choose from library', disabled: isPending, onPress: () => pickPhotos('library') },
+          {
+            icon: 'images',
+            label: 'Choose from library',
+            disabled: isPending,
+            onPress: () => pickPhotos('library'),
+          },
           { icon: 'camera', label: 'Take a photo', disabled: isPending, onPress: () => pickPhotos('camera') },
         ]}
         onCancel={cancelAndClose}

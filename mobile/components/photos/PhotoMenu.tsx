@@ -30,7 +30,8 @@ export function PhotoMenu({ item, items, onMove, onClose }: PhotoMenuProps) {
 
   if (failedState?.canRetry) addRow({ icon: 'refresh', label: 'Try again' }, () => retryItem(item));
   if (isMovable && index > 0) addRow({ icon: 'star', label: 'Make first' }, () => onMove(item, 0));
-  if (isMovable && index > 1) addRow({ icon: 'arrow-back', label: 'Move earlier' }, () => onMove(item, index - 1));
+  if (isMovable && index > 1)
+    addRow({ icon: 'arrow-back', label: 'Move earlier' }, () => onMove(item, index - 1));
   if (isMovable && items[index + 1]?.media) {
     addRow({ icon: 'arrow-forward', label: 'Move later' }, () => onMove(item, index + 1));
   }

@@ -44,7 +44,12 @@ export function PhotoTile({ item, index, onPress }: PhotoTileProps) {
   return (
     <Touchable aria-label={label} onPress={onPress} className="flex-1">
       <ThemeScope scheme="dark" className="pointer-events-none flex-1">
-        <Photo uri={imageUri} thumbhash={media?.thumbhash} focus={media?.focus} className="flex-1 rounded-[18px]">
+        <Photo
+          uri={imageUri}
+          thumbhash={media?.thumbhash}
+          focus={media?.focus}
+          className="flex-1 rounded-[18px]"
+        >
           {statusText !== null && (
             <View className="flex-1 items-center justify-center gap-1.5 bg-black/70 p-2">
               <StatusIcon item={item} />

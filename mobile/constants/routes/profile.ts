@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { Intro, SetupStep } from '@second-take/contract';
-import type { Clip, LocalImage } from '@/utils/localMedia';
+import type { DecodableClip, TrimmableClip } from '@/utils/localMedia';
 import type { TrimRange } from '@/utils/trimRange';
 
 export type SetupRoutes = Record<SetupStep, undefined>;
@@ -10,9 +10,9 @@ export type ProfileRoutes = {
 
   Recorder: undefined;
   /** `recordedPrompt` is set only for a clip from the recorder. */
-  TrimIntro: { clip: Clip & { durationSec: number }; recordedPrompt?: string };
+  TrimIntro: { clip: TrimmableClip; recordedPrompt?: string };
   PreviewIntro:
-    | { source: 'device'; clip: Clip & { poster: LocalImage }; range: TrimRange; prompt: string | null }
+    | { source: 'device'; clip: DecodableClip; range: TrimRange; prompt: string | null }
     | { source: 'draft' | 'published'; intro: Intro };
 
   EditProfile: undefined;

@@ -40,7 +40,12 @@ export function useDeviceRequest() {
     return null;
   }
 
-  async function runRequest<Result>({ permissions, getResult, onResult, errorMessage }: DeviceRequest<Result>) {
+  async function runRequest<Result>({
+    permissions,
+    getResult,
+    onResult,
+    errorMessage,
+  }: DeviceRequest<Result>) {
     const requestId = ++latestRequestId.current;
     const isStale = () => requestId !== latestRequestId.current;
     setState({ status: 'pending' });

@@ -14,7 +14,8 @@ export function useGoLiveForm() {
 
   const form = usePreferencesForm(async () => {
     const { status } = await goLive().unwrap();
-    if (status === 'active') dispatch(toastShown('You’re live. People nearby can see your intro.', 'success'));
+    if (status === 'active')
+      dispatch(toastShown('You’re live. People nearby can see your intro.', 'success'));
   });
   return { ...form, isWaitingForIntro: isIntroMissing && hasPendingIntro };
 }

@@ -18,7 +18,9 @@ export function usePhotoEditor() {
     for (const file of files.slice(0, freeSlotCount)) dispatch(uploadQueued({ kind: 'photo', file }));
     // Older Android pickers ignore the selection limit.
     if (files.length > freeSlotCount) {
-      dispatch(toastShown(`A profile holds ${LIMITS.photos} photos, so we added the first ${freeSlotCount}.`));
+      dispatch(
+        toastShown(`A profile holds ${LIMITS.photos} photos, so we added the first ${freeSlotCount}.`),
+      );
     }
   }
 

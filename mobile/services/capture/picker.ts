@@ -14,7 +14,10 @@ export async function pickVideo(): Promise<string | null> {
 export async function pickPhotos(source: 'camera' | 'library', maxCount: number): Promise<LocalImage[]> {
   const { assets } =
     source === 'camera'
-      ? await ImagePicker.launchCameraAsync({ mediaTypes: 'images', cameraType: ImagePicker.CameraType.front })
+      ? await ImagePicker.launchCameraAsync({
+          mediaTypes: 'images',
+          cameraType: ImagePicker.CameraType.front,
+        })
       : await ImagePicker.launchImageLibraryAsync({
           mediaTypes: 'images',
           allowsMultipleSelection: maxCount > 1,

@@ -25,12 +25,16 @@ function showIntroResult({ dispatch, getState }: UploadContext, uploadId: string
   }
 }
 
-async function startUpload({ payload: { uploadId } }: { payload: { uploadId: string } }, context: UploadContext) {
+async function startUpload(
+  { payload: { uploadId } }: { payload: { uploadId: string } },
+  context: UploadContext,
+) {
   const upload = selectUpload(context.getState(), uploadId);
   if (!upload) return;
   const removalOrRestart = context.condition(
     (action, state) =>
-      !selectUpload(state, uploadId) || (uploadRestarted.match(action) && action.payload.uploadId === uploadId),
+      !selectUpload(state, uploadId) ||
+      (uploadRestarted.match(action) && action.payload.uploadId === uploadId),
   );
   // When this effect returns, the middleware aborts `context.signal`, which stops `runUpload`.
   await Promise.race([runUpload(context, upload), removalOrRestart]);

@@ -64,7 +64,9 @@ async function waitForProcessing(context: UploadContext, id: string) {
 async function refetchMe({ dispatch }: UploadContext) {
   // RTK Query would deduplicate the refetch against a pending request that predates the new media.
   await dispatch(meApi.util.getRunningQueryThunk('getMe', undefined));
-  await dispatch(meApi.endpoints.getMe.initiate(undefined, { subscribe: false, forceRefetch: true })).unwrap();
+  await dispatch(
+    meApi.endpoints.getMe.initiate(undefined, { subscribe: false, forceRefetch: true }),
+  ).unwrap();
 }
 
 function toFailedState(error: unknown): UploadState {

@@ -35,7 +35,7 @@ const createItemFromMedia = (media: Media): MediaItem => ({
 
 const selectProfile = (state: RootState) => selectMe(state)?.profile;
 
-const selectUnfinishedUploads = createSelector([selectUploads], (uploads) =>
+export const selectUnfinishedUploads = createSelector([selectUploads], (uploads) =>
   uploads.filter(({ state }) => state.status !== 'ready'),
 );
 
@@ -59,7 +59,9 @@ export const selectPhotoItems = createSelector(
       return upload ? createItemFromUpload(upload, media) : createItemFromMedia(media);
     });
     const localItems = uploads
-      .filter((upload) => upload.source.kind === 'photo' && !serverItems.some((item) => item.upload === upload))
+      .filter(
+        (upload) => upload.source.kind === 'photo' && !serverItems.some((item) => item.upload === upload),
+      )
       .map((upload) => createItemFromUpload(upload));
     return [...serverItems, ...localItems];
   },

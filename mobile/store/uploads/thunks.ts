@@ -6,7 +6,7 @@ import { selectCancelledMedia, selectPendingIntro, type MediaItem } from './sele
 import { uploadCancelled, uploadQueued } from './slice';
 import type { UploadSource } from './types';
 
-type IntroSource = Omit<Extract<UploadSource, { kind: 'video' }>, 'kind'>;
+export type IntroSource = Omit<Extract<UploadSource, { kind: 'video' }>, 'kind'>;
 
 /** Cancels the pending intro, if there is one, so that only the latest take can be published. */
 export const uploadIntro =
