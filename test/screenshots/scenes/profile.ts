@@ -1,0 +1,151 @@
+import { drawnMedia } from '../../../dev/server/art/drawn-media';
+import { castMember } from '../../../dev/server/demo/cast';
+import { expect } from '../../support/browser/fixtures';
+import { delayEndpoint, failEndpoint } from '../../support/browser/network';
+import {
+  addPhotos,
+  chooseFromLibrary,
+  getButton,
+  getHeading,
+  openEditProfile,
+  rewindSetup,
+} from '../../support/browser/profile-setup';
+import { clipFile, fileOf } from '../../support/media-fixtures';
+import { addMember } from '../../support/members';
+import { MAX_LENGTH_PROFILE, RIGHT_TO_LEFT_PROFILE } from '../edge-case-profiles';
+import type { Scenes } from '../scene-runner';
+
+const RATE_LIMIT_ERROR = {
+  code: 'too_fast',
+  message: 'You’ve reached the limit of 60 uploads a day.',
+} as const;
+
+export default {
+  async 'about and photos'(harness, captureState) {
+    const { photos } = await drawnMedia(castMember('Theo'));
+    const page = await harness.openApp(await addMember(harness.server, { live: false }));
+    await expect(getHeading(page, 'About you')).toBeVisible();
+    await captureState(page, '01-about');
+
+    await getButton(page, 'More').click();
+    await page.getByRole('radio', { name: 'In my own words' }).click();
+    await getButton(page, 'Continue').click();
+    await expect(page.getByText('Your name needs at least 2 characters.')).toBeVisible();
+    await captureState(page, '02-about-errors');
+
+    await getButton(page, 'Close').click();
+    await captureState(page, '03-leave-setup');
+    await getButton(page, 'Cancel').click();
+
+    await page.getByRole('textbox', { name: 'Name' }).fill('Theo');
+    await page.getByRole('radio', { name: 'Man', exact: true }).click();
+    await page.getByRole('radio', { name: 'Something serious' }).click();
+    await getButton(page, 'Continue').click();
+    await expect(getButton(page, 'Add photo 1')).toBeVisible();
+    await captureState(page, '04-photos-empty');
+
+    await getButton(page, 'Add photo 1').click();
+    await captureState(page, '05-photos-source');
+    await chooseFromLibrary(page, [photos[0], await fileOf(Buffer.from('not a photo'), 'jpg')]);
+    await expect(getButton(page, 'Photo 1, No face found')).toBeVisible();
+    await expect(getButton(page, 'Photo 2, Not added')).toBeVisible();
+    await captureState(page, '06-photos-errors');
+  },
+
+  async 'intro and the later setup steps'(harness, captureState) {
+    const { intro } = await drawnMedia(castMember('Theo'));
+    const member = await harness.addDemoMember('Theo');
+    await rewindSetup(harness.server, member, 'intro');
+    const page = await harness.openApp(member);
+    await expect(getButton(page, 'Record an intro')).toBeVisible();
+    await captureState(page, '07-intro-empty');
+
+    await getButton(page, 'Record an intro').click();
+    await expect(getButton(page, 'Start recording')).toBeEnabled();
+    await captureState(page, '08-recorder');
+    await getButton(page, 'Start recording').click();
+    await expect(page.getByRole('timer')).toHaveText(/0:(?!0[01])/);
+    await captureState(page, '09-recording');
+    await getButton(page, 'Close').click();
+
+    const fileChooser = page.waitForEvent('filechooser');
+    await getButton(page, 'Choose from library').click();
+    await captureState(page, '10-intro-preparing');
+    await (await fileChooser).setFiles(await clipFile(12));
+    await expect(page.getByRole('alert')).toBeVisible();
+    await captureState(page, '11-intro-too-short');
+
+    await chooseFromLibrary(page, intro);
+    await getButton(page, 'Start later').click();
+    await captureState(page, '12-trim');
+    await getButton(page, 'Preview my intro').click();
+    await getButton(page, /^Add a prompt/).click();
+    await captureState(page, '13-prompts');
+    await page.getByRole('radio', { name: 'My perfect Sunday' }).click();
+    await page.getByRole('textbox', { name: 'Caption' }).fill('Market, swim, nap. In that order.');
+    await captureState(page, '14-preview');
+
+    const restoreUploads = await failEndpoint(page, 'uploadMedia', RATE_LIMIT_ERROR);
+    await getButton(page, 'Use this intro').click();
+    await expect(page.getByText(RATE_LIMIT_ERROR.message)).toBeVisible();
+    await captureState(page, '15-intro-failed');
+    restoreUploads();
+
+    const releaseProcessing = await delayEndpoint(page, 'getMedia');
+    await getButton(page, 'Try again').click();
+    await expect(page.getByText('Finishing your intro')).toBeVisible();
+    await captureState(page, '16-intro-processing');
+
+    await getButton(page, 'Continue').click();
+    await expect(getHeading(page, 'Say a little more')).toBeVisible();
+    await captureState(page, '17-bio');
+    releaseProcessing();
+    await getButton(page, 'Continue').click();
+    await expect(getHeading(page, 'What are you into?')).toBeVisible();
+    await expect(page.getByRole('progressbar', { name: 'Intro upload' })).toBeHidden({ timeout: 60_000 });
+    await captureState(page, '18-interests');
+    await page.getByRole('textbox', { name: 'Search interests' }).fill('bagpipes');
+    await captureState(page, '19-interests-no-results');
+
+    await getButton(page, 'Continue').click();
+    await getButton(page, 'Use my location').click();
+    await expect(page.getByText('Location access is off')).toBeVisible();
+    await captureState(page, '20-location-denied');
+    await page.getByRole('textbox', { name: 'Type your city' }).fill('paris');
+    await expect(getButton(page, /Texas/)).toBeVisible();
+    await captureState(page, '21-location-namesakes');
+
+    await harness.setOffline(page, true);
+    await page.getByRole('textbox', { name: 'Type your city' }).fill('porto');
+    await expect(getHeading(page, 'No connection')).toBeVisible();
+    await captureState(page, '22-location-offline');
+    await harness.setOffline(page, false);
+    await expect(getButton(page, /^Porto/)).toBeVisible();
+
+    await getButton(page, 'Continue').click();
+    await expect(getButton(page, 'Go live')).toBeVisible();
+    await captureState(page, '23-go-live');
+  },
+
+  async 'edit profile'(harness, captureState) {
+    const { photos } = await drawnMedia(castMember('Theo'));
+    const { displayName } = RIGHT_TO_LEFT_PROFILE;
+    const page = await harness.openApp(
+      await harness.addDemoMember('Theo', { ...MAX_LENGTH_PROFILE, displayName }),
+    );
+    await openEditProfile(page);
+    await captureState(page, '24-edit-profile');
+
+    await getButton(page, /^Intro,/).click();
+    await captureState(page, '25-intro-published');
+    await getButton(page, 'Done').click();
+
+    await getButton(page, /^Photos,/).click();
+    await delayEndpoint(page, 'uploadMedia');
+    await addPhotos(page, [photos[0]]);
+    await expect(getButton(page, /^Photo \d, \d+%/)).toBeVisible();
+    await captureState(page, '26-photos-uploading');
+    await getButton(page, 'Photo 2').click();
+    await captureState(page, '27-photo-menu');
+  },
+} satisfies Scenes;
