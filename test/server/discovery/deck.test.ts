@@ -2,7 +2,7 @@ import { Card } from '@second-take/contract';
 import { expect, test } from 'vitest';
 import { addMember } from '../../support/members';
 import { serverForFile } from '../../support/server-for-file';
-import { addMembers, block, deckOf, like, pause, setAccount } from './actions';
+import { addMembers, addRating, block, deckOf, like, pause, setAccount } from './actions';
 
 const server = await serverForFile();
 
@@ -41,6 +41,20 @@ test('the deck is the best 20, and ties break by id', async () => {
   const [ana, kindred] = await addMembers(server, 2, { position, interests: ['hiking'] });
   const alike = await addMembers(server, 22, { position });
   expect(await deckOf(ana)).toEqual([kindred.id, ...alike.map(({ id }) => id).sort()].slice(0, 20));
+});
+
+test('a "no" rating removes the ratee from the rater’s deck, and not the reverse', async () => {
+  const [ana, ben] = await addMembers(server, 2, { position: newTown() });
+  await addRating(server, ana, ben, 'no');
+  expect(await deckOf(ana)).toEqual([]);
+  expect(await deckOf(ben)).toEqual([ana.id]);
+});
+
+test('a recheck drops a card that was swiped on another device', async () => {
+  const [ana, ben, cy] = await addMembers(server, 3, { position: newTown() });
+  await like(ana, ben);
+  const { items } = await ana.api.recheckCards({ body: { userIds: [ben.id, cy.id] } });
+  expect(items.map(({ userId }) => userId)).toEqual([cy.id]);
 });
 
 test('members who are paused or not live do not browse', async () => {

@@ -97,6 +97,14 @@ describe('rewind', () => {
     expect(await deckOf(ana)).toEqual([]);
   });
 
+  test('is refused while I am paused', async () => {
+    const [ana, ben] = await addMembers(server, 2);
+    await store.subscribe(ana);
+    await pass(ana, ben);
+    await pause(ana);
+    await expect(ana.api.rewind()).rejects.toMatchObject({ code: 'not_browsing' });
+  });
+
   test('does not bring back someone who has since blocked me', async () => {
     const [ana, ben] = await addMembers(server, 2);
     await store.subscribe(ana);
@@ -119,6 +127,38 @@ describe('the 25 likes', () => {
     expect(await pass(ana, refused[0])).toEqual({ match: null, likesLeft: 0 });
     await store.subscribe(ana);
     expect(await like(ana, refused[1])).toEqual({ match: null, likesLeft: null });
+  });
+
+  test('let only one of two parallel likes create a match when one is left', async () => {
+    const [ana, ...admirers] = await addMembers(server, 3);
+    await Promise.all(crowd.slice(0, 24).map((other) => like(ana, other)));
+    await Promise.all(admirers.map((admirer) => like(admirer, ana)));
+
+    await Promise.allSettled(admirers.map((admirer) => like(ana, admirer)));
+    expect((await ana.api.listMatches({ query: {} })).items).toHaveLength(1);
+  });
+
+  test('are not renewed by changing zone back and forth within one day', async () => {
+    server.clock.set('2030-02-01T10:30Z');
+    const ana = await addMember(server);
+    await like(ana, crowd[0]);
+    for (const timeZone of ['Pacific/Kiritimati', 'Pacific/Pago_Pago', 'Pacific/Kiritimati', 'UTC'])
+      expect((await ana.api.updateSettings({ body: { timeZone } })).likesLeft).toBe(24);
+  });
+
+  test('are not lifted by restoring a purchase that expired yesterday', async () => {
+    server.clock.set('2030-02-10T00:30Z');
+    const ana = await addMember(server);
+    await store.subscribe(ana, { expiresAt: new Date('2030-02-09T23:30Z') });
+    expect(await likesLeft(ana)).toBe(25);
+  });
+
+  test('do not apply during grace', async () => {
+    server.clock.set('2030-02-15T12:00Z');
+    const ana = await addMember(server);
+    await store.subscribe(ana, { expiresAt: new Date('2030-02-12'), graceEndsAt: new Date('2030-02-20') });
+    await Promise.all(crowd.slice(0, 26).map((other) => like(ana, other)));
+    expect(await savedBy(ana)).toHaveLength(26);
   });
 
   test.each([

@@ -73,6 +73,41 @@ test('a free member gets one notice with the count, when their day ends', async 
   ]);
 });
 
+test('the daily notice waits for the end of a 25-hour day', async () => {
+  server.clock.set('2030-11-03T04:30Z');
+  const ana = await addMember(server, { timeZone: 'America/New_York' });
+  await view(await addMember(server), ana);
+
+  server.clock.set('2030-11-04T04:50Z');
+  await server.runChores();
+  expect(await noticesOf(ana)).toEqual([]);
+  server.clock.set('2030-11-04T05:00Z');
+  await server.runChores();
+  expect(await noticesOf(ana)).toMatchObject([{ body: '1 person viewed your profile in the last 30 days.' }]);
+});
+
+test.each([
+  ['switches view notices off', (ana) => ana.api.updateSettings({ body: { notifyViews: false } })],
+  ['subscribes', (ana) => store.subscribe(ana)],
+  ['blocks the only viewer', (ana, viewer) => ana.api.block({ body: { userId: viewer.id } })],
+])('no daily notice is sent to a member who %s before their day ends', async (_, applyChange) => {
+  const [ana, viewer] = await addMembers(server, 2);
+  await view(viewer, ana);
+  await applyChange(ana, viewer);
+
+  server.clock.advance(DAY);
+  await server.runChores();
+  expect(eventsFor(ana)).not.toContain('notice.new');
+});
+
+test('viewers stay listed during grace', async () => {
+  const [ana, viewer] = await addMembers(server, 2);
+  const now = server.clock.now();
+  await store.subscribe(ana, { expiresAt: now, graceEndsAt: later(now, DAY) });
+  await view(viewer, ana);
+  expect(viewerIds(await viewsOf(ana))).toEqual([viewer.id]);
+});
+
 test('fetching a card records nothing, and a hidden profile cannot be viewed', async () => {
   const [ana, ben] = await addMembers(server, 2);
   await ben.api.getProfile({ params: { userId: ana.id } });

@@ -58,7 +58,7 @@ begin
     when 'profile_views' then insert into view_doubts values (new.viewer_id, new.viewed_id);
     when 'users' then insert into view_doubts values (new.id, null);
     when 'profiles' then insert into view_doubts values (new.user_id, null);
-    when 'matches' then perform doubt_views_between(new.user_a, new.user_b);
+    when 'matches' then insert into view_doubts values (new.user_a, new.user_b), (new.user_b, new.user_a);
     when 'blocks' then
       perform doubt_views_between(old.blocker_id, old.blocked_id), doubt_views_between(new.blocker_id, new.blocked_id);
   end case;

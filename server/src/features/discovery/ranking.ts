@@ -38,6 +38,7 @@ export const selectEligibleCandidates = (me: Searcher, userIds?: string[]) => sq
     and user_id not in (select unnest(array(
       select ${me.userId}::uuid
       union all select to_user_id from swipes where from_user_id = ${me.userId}
+        and ${userIds ? sql`to_user_id = any(${userIds})` : sql`true`}
       union all select blocked_id from blocks where blocker_id = ${me.userId}
       union all select blocker_id from blocks where blocked_id = ${me.userId}
       union all select ratee_id from date_ratings where rater_id = ${me.userId} and answer = 'no'

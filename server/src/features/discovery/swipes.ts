@@ -73,7 +73,9 @@ const loadPair = ({ db }: Context, myId: string, theirId: string) =>
       sql<number | null>`(
         select id from swipes where from_user_id = ${theirId} and to_user_id = ${myId} and action = 'like'
       )`.as('theirLikeId'),
-      sql<boolean>`exists (select from candidates where user_id = ${myId})`.as('browsing'),
+      sql<boolean>`(
+        select is_live and status = 'active' from users join profiles on user_id = id where id = ${myId}
+      )`.as('browsing'),
       visibleTo(myId, theirId).as('visible'),
     ])
     .executeTakeFirstOrThrow();
