@@ -67,8 +67,9 @@ function buildVideoFilters({ colour, ...source }: Clip, { width, height, frameRa
   const resize = `scale=${width}:${height}:flags=bicubic:${from}`;
   return [
     `fps=${frameRate}:start_time=0`,
+    // lut3d has SIMD code for planar floats, which is four times faster than its code for 10-bit pixels.
     needsColourTable(colour)
-      ? `${resize},format=gbrp10le,lut3d=${FILES.colourTable},scale=${to}`
+      ? `${resize},format=gbrpf32le,lut3d=${FILES.colourTable},scale=${to}`
       : `${resize}:${to}`,
     'format=yuv420p,setsar=1,sidedata=delete',
     'setparams=range=tv:colorspace=bt709:color_primaries=bt709:color_trc=bt709',
@@ -96,7 +97,7 @@ export function buildTranscodeArguments(
 ): string[] {
   const stills = `trim=end_frame=${plan.frameRate + 1},framestep=${plan.frameRate},scale=in_color_matrix=bt709:flags=accurate_rnd+full_chroma_int,format=rgb24`;
   return [
-    ...toArguments({ progress: 'pipe:2', filter_complex_threads: 1, threads: 2 }),
+    ...toArguments({ progress: 'pipe:2', filter_complex_threads: 1, threads: 1 }),
     ...buildCutInput(file, plan),
     ...toArguments({
       filter_complex: `[0:${clip.videoStream}]${buildVideoFilters(clip, plan)},split[intro][copy];[copy]${stills}[stills]`,
@@ -106,8 +107,9 @@ export function buildTranscodeArguments(
       'c:v': 'libx264',
       threads: 2,
       preset: 'veryfast',
-      crf: 22,
-      'rc-lookahead': 30,
+      crf: 22.7,
+      // Cheaper analysis than the preset's, but a longer lookahead, which saves bytes on a static background.
+      'x264-params': 'subme=1:me=dia:weightp=0:b-adapt=0:scenecut=0:psy=0:rc-lookahead=30',
       // With the audio, even a 15 s clip that drains the whole buffer stays under 1.4 Mbit/s.
       maxrate: '1200k',
       bufsize: '1800k',
