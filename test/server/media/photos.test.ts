@@ -6,6 +6,7 @@ import { facelessPhotoFile, facePhotoFile, fileOf } from '../../support/media-fi
 import { addMember } from '../../support/members';
 import { serverForFile } from '../../support/server-for-file';
 import { processed, uploadAndWait } from '../../support/uploads';
+import { createPatternHeic } from './support/heic-fixture';
 import { startPartialUpload } from './support/partial-upload';
 import { createPattern, measurePatternError } from './support/pattern';
 import { downloadFile, listFiles, listImageMetadata } from './support/served-files';
@@ -60,6 +61,13 @@ describe('picture', () => {
 
   test.each(Object.entries(FORMATS))('%s input is served in true colour', async (_name, image) => {
     const photo = await uploadPhoto(image);
+    expect(await measurePatternError(await downloadFile(photo.url))).toBeLessThan(MAX_COLOUR_ERROR);
+  });
+
+  test('a sideways Display P3 HEIC is served upright in true colour', async () => {
+    const photo = await uploadAndWait(server, await addMember(server), await createPatternHeic(), {
+      kind: 'photo',
+    });
     expect(await measurePatternError(await downloadFile(photo.url))).toBeLessThan(MAX_COLOUR_ERROR);
   });
 

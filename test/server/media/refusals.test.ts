@@ -16,6 +16,7 @@ import {
 import { addMember } from '../../support/members';
 import { serverForFile } from '../../support/server-for-file';
 import { upload, uploadAndWait } from '../../support/uploads';
+import { createPatternHeic } from './support/heic-fixture';
 import { startPartialUpload } from './support/partial-upload';
 import { listFiles } from './support/served-files';
 import { createTempDirectory, listScratchDirectories } from './support/temp-directory';
@@ -180,6 +181,14 @@ describe('content', () => {
       expect(message).toContain('damaged or incomplete');
     },
   );
+
+  test('a truncated HEIC is reported as damaged', async () => {
+    const { message } = await uploadUnusableFile(
+      'photo',
+      await truncatedFile(await createPatternHeic(), 0.99),
+    );
+    expect(message).toContain('damaged or incomplete');
+  });
 });
 
 describe('request', () => {

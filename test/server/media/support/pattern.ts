@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
 /** Top left, top right, bottom left, bottom right. Any rotation, mirroring or colour shift changes the list. */
-export const QUADRANT_COLOURS = [
+const QUADRANT_COLOURS = [
   [180, 50, 50],
   [60, 160, 70],
   [50, 70, 180],

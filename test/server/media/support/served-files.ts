@@ -26,9 +26,9 @@ export async function probeVideo(source: string) {
   return { streams, format, video: findStream('video'), audio: findStream('audio') };
 }
 
-/** The frame at `timeSec` as a PNG, after `filter`. */
-export async function extractFrame(source: string, timeSec = 0, filter = 'null') {
-  const filters = `${filter},scale=flags=accurate_rnd+full_chroma_int,format=rgb24`;
+/** The frame at `timeSec` as a PNG. */
+export async function extractFrame(source: string, timeSec = 0) {
+  const filters = 'scale=flags=accurate_rnd+full_chroma_int,format=rgb24';
   const output = ['-vf', filters, '-frames:v', '1', '-c:v', 'png', '-f', 'image2pipe', '-'];
   return (await runProgram('ffmpeg', ['-ss', String(timeSec), '-i', source, ...output])).stdout;
 }
