@@ -9,6 +9,7 @@ import { reachabilityChanged, selectIsOnline } from './connection/slice';
 import { registerDatesListeners } from './dates/listeners';
 import { registerDeckListeners } from './deck/listeners';
 import { signedOut } from './events';
+import { registerMatchesListeners } from './matches/listeners';
 import { registerNoticesListeners } from './notices/listeners';
 import { registerPlusListeners } from './plus/listeners';
 import { createRootReducer } from './reducer';
@@ -23,6 +24,7 @@ const LISTENER_REGISTRATIONS = [
   registerConnectionListeners,
   registerUploadsListeners,
   registerDeckListeners,
+  registerMatchesListeners,
   registerChatListeners,
   registerNoticesListeners,
   registerDatesListeners,

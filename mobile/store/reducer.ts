@@ -2,7 +2,9 @@ import { combineReducers, type Reducer } from '@reduxjs/toolkit';
 import type { KeyValueStore } from '@/services/core/types';
 import { api } from './api';
 import { cachePersistOptions } from './api/cachePersistence';
-import { chatPersistOptions, chatSlice } from './chat/slice';
+import { draftsPersistOptions, draftsSlice } from './chat/drafts';
+import { chatPersistOptions } from './chat/persistence';
+import { chatSlice } from './chat/slice';
 import { connectionSlice } from './connection/slice';
 import { datesPersistOptions, datesSlice } from './dates/slice';
 import { deckPersistOptions, deckSlice } from './deck/slice';
@@ -33,6 +35,7 @@ export function createRootReducer(storage: KeyValueStore) {
     deck: persistSlice('deck', resetOnSignOut(deckSlice.reducer), deckPersistOptions),
     chat: persistSlice('chat', resetOnSignOut(chatSlice.reducer), chatPersistOptions),
     plus: persistSlice('plus', resetOnSignOut(plusSlice.reducer), plusPersistOptions),
+    drafts: persistSlice('drafts', resetOnSignOut(draftsSlice.reducer), draftsPersistOptions),
     dates: persistSlice('dates', resetOnSignOut(datesSlice.reducer), datesPersistOptions),
     notices: persistSlice('notices', resetOnSignOut(noticesSlice.reducer), noticesPersistOptions),
     uploads: persistSlice('uploads', resetOnSignOut(uploadsSlice.reducer), uploadsPersistOptions),

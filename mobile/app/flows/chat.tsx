@@ -1,4 +1,10 @@
 import Chat from '@/app/routes/Chat';
-import { Stack } from '@/app/stack';
+import ChatMenu from '@/app/routes/ChatMenu';
+import { SHEET_OPTIONS, Stack } from '@/app/stack';
 
-export const chatFlow = <Stack.Screen name="Chat" component={Chat} />;
+export const chatFlow = (
+  <Stack.Group>
+    <Stack.Screen name="Chat" component={Chat} getId={({ params }) => params.matchId} />
+    <Stack.Screen name="ChatMenu" component={ChatMenu} options={SHEET_OPTIONS} />
+  </Stack.Group>
+);

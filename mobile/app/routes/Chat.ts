@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { ChatScreen as default } from '@/components/chat/ChatScreen';

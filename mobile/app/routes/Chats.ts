@@ -1,1 +1,1 @@
-export { PlaceholderScreen as default } from '@/components/shell/PlaceholderScreen';
+export { ChatsScreen as default } from '@/components/chats/ChatsScreen';

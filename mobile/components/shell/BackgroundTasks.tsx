@@ -3,6 +3,7 @@ import { useRealtime } from '@/hooks/chat/useRealtime';
 import { useDateReminders } from '@/hooks/dates/useDateReminders';
 import { useMutualYesCelebration } from '@/hooks/dates/useMutualYesCelebration';
 import { useDeckSync } from '@/hooks/discover/useDeckSync';
+import { useNotices } from '@/hooks/notices/useNotices';
 import { useMeSubscription } from '@/hooks/shell/useMeSubscription';
 import { useTimeZoneSync } from '@/hooks/shell/useTimeZoneSync';
 import { useAppSelector } from '@/store/hooks';
@@ -23,6 +24,7 @@ function MemberTasks() {
   useDeckSync();
   useDateReminders();
   useMutualYesCelebration();
+  useNotices();
   return <NoticeBanner />;
 }
 

@@ -1,6 +1,8 @@
 import { useEffect } from 'react';
 import { useServices } from '@/context/services';
 import { useAppIsActive } from '@/hooks/useAppIsActive';
+import { useOutbox } from '@/hooks/useOutbox';
+import { messageOutbox, sendQueuedMessage } from '@/store/chat/outbox';
 import { connectSocket } from '@/store/chat/socket';
 import { selectIsOnline } from '@/store/connection/slice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -14,6 +16,7 @@ export function useRealtime(): void {
 
   // The socket stays open in the background, for local notifications, until the OS suspends the app.
   useEffect(() => dispatch(connectSocket()), [dispatch]);
+  useOutbox(messageOutbox, sendQueuedMessage);
 
   // Suspension, or a switch between Wi-Fi and mobile data, can break the link without a close event.
   useEffect(() => {

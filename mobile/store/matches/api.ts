@@ -2,11 +2,15 @@ import { endpoints } from '@second-take/contract';
 import { api } from '@/store/api';
 import { definePagedRoute, defineRoute } from '@/store/api/route';
 
+export const MATCH_LIST_TAG = { type: 'Matches', id: 'LIST' } as const;
+export const NEW_MATCHES_FILTER = { only: 'new' } as const;
+export const CONVERSATIONS_FILTER = { only: 'chatting' } as const;
+
 export const matchesApi = api.injectEndpoints({
   endpoints: (build) => ({
     listMatches: build.infiniteQuery({
       ...definePagedRoute(endpoints.listMatches),
-      providesTags: ['Matches'],
+      providesTags: [MATCH_LIST_TAG],
     }),
     getMatch: build.query({
       ...defineRoute(endpoints.getMatch),
@@ -17,6 +21,3 @@ export const matchesApi = api.injectEndpoints({
 });
 
 export const { useListMatchesInfiniteQuery, useGetMatchQuery, useUnmatchMutation } = matchesApi;
-
-export const NEW_MATCHES_FILTER = { only: 'new' } as const;
-export const CONVERSATIONS_FILTER = { only: 'chatting' } as const;

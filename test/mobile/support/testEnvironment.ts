@@ -4,7 +4,7 @@ import { createFakeDevice } from '../../app-logic/support/fakeDevice';
 import { buildMe } from '../../app-logic/support/builders';
 import { createFakeCapture } from './capture';
 import { createFakeServer } from './fakeServer';
-import { createFakeNotices } from './notices';
+import { createFakeNotices } from '../../app-logic/support/fakeNotices';
 import { createFakeRealtime } from './realtime';
 import { createFakeSharing } from './sharing';
 

@@ -1,0 +1,1 @@
+export { ChatMenuScreen as default } from '@/components/chat/ChatMenuScreen';

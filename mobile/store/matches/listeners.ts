@@ -1,0 +1,56 @@
+import { conversationRead, messageReceived } from '@/store/chat/slice';
+import { isServerEvent, memberBlocked, reconnected } from '@/store/events';
+import type { RegisterListeners } from '@/store/types';
+import { matchesApi } from './api';
+import { applyLastMessage, applyReadCursor, refetchMatchLists, removeListedMatch } from './cacheUpdates';
+import { matchEnded } from './events';
+import { selectListedMatches } from './selectors';
+
+const registerListUpdates: RegisterListeners = (startListening) => {
+  startListening({
+    predicate: (action) => reconnected.match(action) || isServerEvent('match.new')(action),
+    effect: (_, { dispatch }) => void dispatch(refetchMatchLists()),
+  });
+  startListening({
+    actionCreator: messageReceived,
+    effect: ({ payload: message }, { dispatch }) => dispatch(applyLastMessage(message)),
+  });
+  startListening({
+    actionCreator: conversationRead,
+    effect: ({ payload }, { dispatch }) => dispatch(applyReadCursor(payload.conversationId, payload.upTo)),
+  });
+  startListening({
+    actionCreator: matchEnded,
+    effect: ({ payload }, { dispatch }) => dispatch(removeListedMatch(payload.matchId)),
+  });
+};
+
+const registerMatchEndDetection: RegisterListeners = (startListening) => {
+  startListening({
+    matcher: isServerEvent('match.ended'),
+    effect: ({ payload }, { dispatch }) => void dispatch(matchEnded({ matchId: payload.matchId })),
+  });
+  startListening({
+    matcher: matchesApi.endpoints.unmatch.matchFulfilled,
+    effect: ({ meta }, { dispatch }) =>
+      void dispatch(matchEnded({ matchId: meta.arg.originalArgs.params.id })),
+  });
+  startListening({
+    matcher: matchesApi.endpoints.getMatch.matchRejected,
+    effect({ meta, payload: failure }, { dispatch }) {
+      if (failure?.code === 'not_found') dispatch(matchEnded({ matchId: meta.arg.originalArgs.params.id }));
+    },
+  });
+  startListening({
+    actionCreator: memberBlocked,
+    effect({ payload: { userId } }, { dispatch, getState }) {
+      const match = selectListedMatches(getState()).find(({ profile }) => profile.userId === userId);
+      if (match) dispatch(matchEnded({ matchId: match.id }));
+    },
+  });
+};
+
+export const registerMatchesListeners: RegisterListeners = (startListening) => {
+  registerListUpdates(startListening);
+  registerMatchEndDetection(startListening);
+};
