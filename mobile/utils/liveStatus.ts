@@ -7,15 +7,6 @@ const REMEDIES = {
   location: { label: 'Set your location', route: 'Location' },
 } as const;
 
-export type LiveStatus = 'live' | 'held' | 'incomplete' | 'paused';
-
-/** `Me.isLive` covers only the profile's requirements. A hold or a pause also removes it from Discover. */
-export function getLiveStatus(me: Me): LiveStatus {
-  if (me.underageHold) return 'held';
-  if (!me.isLive) return 'incomplete';
-  return me.settings.paused ? 'paused' : 'live';
-}
-
 function getRequirementTitle({ photos, video }: Me['profile'], requirement: LiveRequirement): string {
   if (requirement === 'video' && video?.status === 'hidden') return 'A moderator hid your intro';
   if (requirement === 'photo' && photos.some(({ status }) => status === 'hidden'))

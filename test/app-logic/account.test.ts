@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
-import { describeMissingRequirements, getLiveStatus } from '@/utils/liveStatus';
+import { describeMissingRequirements } from '@/utils/liveStatus';
 import { normalizeCodeInput } from '@/utils/mailedCode';
 import { fromWallClock, toWallClock } from '@/utils/wallClock';
 import { buildMe } from './support/builders';
@@ -47,18 +47,7 @@ describe('normalizeCodeInput', () => {
   });
 });
 
-describe('live status', () => {
-  const settings = { ...buildMe().settings, paused: true };
-
-  test.each([
-    ['live', {}],
-    ['paused', { settings }],
-    ['incomplete', { settings, isLive: false }],
-    ['held', { settings, isLive: false, underageHold: true }],
-  ])('is %s when that is the strongest restriction', (expected, overrides) => {
-    expect(getLiveStatus(buildMe(overrides))).toBe(expected);
-  });
-
+describe('describeMissingRequirements', () => {
   test.each([
     ['video', { video: { status: 'hidden' } }, 'A moderator hid your intro'],
     ['photo', { photos: [{ status: 'hidden' }] }, 'A moderator hid your photo'],

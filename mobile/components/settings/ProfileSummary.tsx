@@ -2,16 +2,16 @@ import { View } from 'react-native';
 import { Button, Icon, Photo, Pill, Text, Touchable } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useMe } from '@/hooks/useMe';
+import { getBrowsingRestriction } from '@/utils/browsing';
 import { joinClasses } from '@/utils/joinClasses';
-import { getLiveStatus, type LiveStatus } from '@/utils/liveStatus';
 import { isolateBidiText } from '@/utils/text';
 import { formatDuration } from '@/utils/time';
 
-const STATUS_STYLES: Record<LiveStatus, { label: string; dotClass: string }> = {
+const STATUS_STYLES = {
   live: { label: 'Live in Discover', dotClass: 'bg-success' },
   paused: { label: 'Paused', dotClass: 'bg-plus' },
-  held: { label: 'On hold', dotClass: 'bg-plus' },
-  incomplete: { label: 'Not in Discover', dotClass: 'bg-error' },
+  underageHold: { label: 'On hold', dotClass: 'bg-plus' },
+  notLive: { label: 'Not in Discover', dotClass: 'bg-error' },
 };
 
 function IntroThumbnail() {
@@ -43,7 +43,7 @@ function IntroThumbnail() {
 export function ProfileSummary() {
   const navigation = useAppNavigation();
   const me = useMe();
-  const { label, dotClass } = STATUS_STYLES[getLiveStatus(me)];
+  const { label, dotClass } = STATUS_STYLES[getBrowsingRestriction(me) ?? 'live'];
   return (
     <View className="flex-row items-center gap-4 pt-2">
       <IntroThumbnail />
