@@ -1,12 +1,17 @@
-import { selectOutboxEntries } from '@/store/outbox/slice';
+import { messageOutbox } from '@/store/chat/outbox';
+import { swipeOutbox } from '@/store/deck/swipes';
 import type { RootState } from '@/store/types';
+import { selectUnfinishedUploads } from '@/store/uploads/selectors';
 import { formatCount } from '@/utils/text';
 
 /** What a sign-out would discard, such as "2 messages, 1 swipe". Empty when everything is sent. */
 export function selectUnsentSummary(state: RootState): string {
-  const countEntries = (kind: string) =>
-    selectOutboxEntries(state).filter((entry) => entry.kind === kind).length;
-  const counts = { message: countEntries('message'), swipe: countEntries('swipe') };
+  const counts = {
+    message: messageOutbox.selectEntries(state).length,
+    swipe: swipeOutbox.selectEntries(state).length,
+    // An upload with a `mediaId` has already reached the server.
+    upload: selectUnfinishedUploads(state).filter(({ mediaId }) => mediaId === undefined).length,
+  };
   return Object.entries(counts)
     .filter(([, count]) => count > 0)
     .map(([noun, count]) => formatCount(count, noun))

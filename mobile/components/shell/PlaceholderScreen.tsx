@@ -1,6 +1,0 @@
-import { useRoute } from '@react-navigation/native';
-import { PageTitle, Screen } from '@/components/ui';
-
-export function PlaceholderScreen() {
-  return <Screen header={<PageTitle title={useRoute().name} />} />;
-}
