@@ -3,12 +3,14 @@ import type { Feature } from '../../platform/feature';
 import { listMatches, requireMatch } from './active-matches';
 import { unmatch } from './end-match';
 import { listPastMatches } from './past-matches';
+import { announceRestoredMatches, RESTORED_MATCHES_QUEUE } from './restore-matches';
 
 export { activeMatchesOf, findMatchWith, matchGone } from './active-matches';
 export { endAllMatches, endMatchForBlock, suspendMatches } from './end-match';
 export { firstName, nameOf, pastMatchHorizon } from './past-matches';
 export { toMessage } from './present-message';
-export { createMatch, restoreMatches } from './start-match';
+export { restoreMatches } from './restore-matches';
+export { createMatch } from './start-match';
 
 export const matches: Feature = {
   routes({ ctx, route }) {
@@ -17,4 +19,5 @@ export const matches: Feature = {
     route(endpoints.getMatch, ({ caller, params }) => requireMatch(ctx, caller.id, params.id));
     route(endpoints.unmatch, ({ caller, params }) => unmatch(ctx, caller.id, params.id));
   },
+  workers: [{ queue: RESTORED_MATCHES_QUEUE, handle: announceRestoredMatches }],
 };

@@ -4,11 +4,12 @@ import type { Context } from '../../platform/context';
 import { notify } from '../notices';
 import { inTouch } from '../visibility';
 import { findMatchWith } from './active-matches';
-import { involves, lockMatchesOf, toPair } from './members';
+import { lockMatchesOf, toPair } from './members';
 
-const bothInTouch: typeof inTouch = (one, other) => sql`(${inTouch(one, other)} and ${inTouch(other, one)})`;
+export const bothInTouch: typeof inTouch = (one, other) =>
+  sql`(${inTouch(one, other)} and ${inTouch(other, one)})`;
 
-async function announceMatch(tx: Context, userId: string, otherId: string): Promise<Match | null> {
+export async function announceMatch(tx: Context, userId: string, otherId: string): Promise<Match | null> {
   const match = await findMatchWith(tx, userId, otherId);
   if (match) tx.signal({ type: 'event', to: [userId], event: { type: 'match.new', match } });
   return match;
@@ -46,25 +47,4 @@ export async function createMatch(tx: Context, likerId: string, otherId: string)
     });
   }
   return announceMatch(tx, likerId, otherId);
-}
-
-/** Brings back what a suspension ended. Call it once the suspension is lifted, in the same transaction. */
-export async function restoreMatches(tx: Context, userId: string): Promise<void> {
-  // Locking first lets the later of two parallel undos see that the other member is back too.
-  await tx.db
-    .selectFrom('matches')
-    .select('id')
-    .where(involves(userId))
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-  const restored = await tx.db
-    .updateTable('matches')
-    .set({ status: 'active', endedAt: null })
-    .where(involves(userId))
-    .where('status', '=', 'suspended')
-    .where((eb) => bothInTouch(eb.ref('userA'), eb.ref('userB')))
-    .returning(['userA', 'userB'])
-    .execute();
-  for (const { userA, userB } of restored) await announceMatch(tx, userA === userId ? userB : userA, userId);
 }
