@@ -20,10 +20,12 @@ interface DraggableTileProps {
 
 const playHaptic = () => void selectionAsync();
 
-/** Animates to `slot`. During a drag it keeps the size of `slot` and is centred on the pointer. */
+/** Animates to `slot`. During a drag it takes the size of `slot` but follows the pointer. */
 export function DraggableTile({ slot, isEnabled, onDragMove, onDrop, children }: DraggableTileProps) {
   const { left, top, width, height } = slot;
   const dragOrigin = useSharedValue({ x: 0, y: 0 });
+  // The grabbed point as a fraction of the tile's size, so that it stays under the pointer during a resize.
+  const anchor = useSharedValue({ x: 0, y: 0 });
   const pointer = useSharedValue<{ x: number; y: number } | null>(null);
 
   const pan = Gesture.Pan()
@@ -31,7 +33,9 @@ export function DraggableTile({ slot, isEnabled, onDragMove, onDrop, children }:
     .activateAfterLongPress(LONG_PRESS_MS)
     .onStart(({ x, y }) => {
       dragOrigin.set({ x: left + x, y: top + y });
+      anchor.set({ x: x / width, y: y / height });
       scheduleOnRN(playHaptic);
+      scheduleOnRN(onDragMove, left + x, top + y);
     })
     .onUpdate(({ translationX, translationY }) => {
       const x = dragOrigin.get().x + translationX;
@@ -47,10 +51,10 @@ export function DraggableTile({ slot, isEnabled, onDragMove, onDrop, children }:
   const animatedStyle = useAnimatedStyle(() => {
     const position = pointer.get();
     return {
-      left: position ? position.x - width / 2 : withTiming(left, TIMING),
-      top: position ? position.y - height / 2 : withTiming(top, TIMING),
-      width: withTiming(width, TIMING),
-      height: withTiming(height, TIMING),
+      left: position ? position.x - width * anchor.get().x : withTiming(left, TIMING),
+      top: position ? position.y - height * anchor.get().y : withTiming(top, TIMING),
+      width: position ? width : withTiming(width, TIMING),
+      height: position ? height : withTiming(height, TIMING),
       zIndex: position ? 1 : 0,
     };
   });

@@ -22,7 +22,7 @@ export function PhotoGrid({ items, onAdd, onPressItem, onMoveItem }: PhotoGridPr
 
   function updateDrag(fromIndex: number, x: number, y: number) {
     const toIndex = findSlotIndex(slots, x, y);
-    // Only photos that the server has can change places.
+    // Only photos that the server has can be reordered.
     if (items[toIndex]?.media && toIndex !== drag?.toIndex) setDrag({ fromIndex, toIndex });
   }
 
@@ -32,7 +32,7 @@ export function PhotoGrid({ items, onAdd, onPressItem, onMoveItem }: PhotoGridPr
   }
 
   return (
-    <View onLayout={onLayout} className="aspect-[4/5] w-full">
+    <View testID="photo-grid" onLayout={onLayout} className="aspect-[4/5] w-full">
       {slots.map(
         (slot, index) =>
           index >= items.length && (
@@ -58,7 +58,13 @@ export function PhotoGrid({ items, onAdd, onPressItem, onMoveItem }: PhotoGridPr
               onDragMove={(x, y) => updateDrag(index, x, y)}
               onDrop={() => finishDrag(item)}
             >
-              <PhotoTile item={item} index={index} onPress={drag ? undefined : () => onPressItem(item)} />
+              <PhotoTile item={item} index={index} onPress={() => onPressItem(item)} />
+              {drag?.fromIndex === index && (
+                <View
+                  testID="dragged-photo"
+                  className="absolute inset-0 rounded-[18px] border-[3px] border-primary"
+                />
+              )}
             </DraggableTile>
           )
         );

@@ -3,6 +3,9 @@ import type { SetupStep } from '@second-take/contract';
 import type { Member } from '../members';
 import type { TestServer } from '../server';
 
+// The server forks a TypeScript subprocess for photos, which inherits these arguments.
+process.execArgv.push('--import', 'tsx');
+
 export const getButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
 export const getHeading = (page: Page, name: string) => page.getByRole('heading', { name });
