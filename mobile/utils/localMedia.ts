@@ -49,7 +49,9 @@ export function getCompressionBitrate(durationSec: number | null): number {
   return Math.min(maxBitrate, Math.floor((targetBytes * 8) / durationSec) - AUDIO_BITRATE);
 }
 
-export const shouldCompressVideo = (byteCount: number, durationSec: number | null): boolean =>
+/** A clip without a `poster` cannot be decoded, so it cannot be compressed. */
+export const shouldCompressVideo = (byteCount: number, { poster, durationSec }: Clip): boolean =>
+  poster !== null &&
   byteCount > LIMITS.shrinkVideoAboveBytes &&
   getCompressionBitrate(durationSec) >= COMPRESSED_VIDEO.minBitrate;
 
@@ -73,9 +75,9 @@ export function validateFileSize(kind: MediaKind, byteCount: number | null): str
 }
 
 /** Returns the message for a clip that neither trimming nor compression can make valid, or null. */
-export function validateClip(byteCount: number | null, durationSec: number | null): string | null {
-  const lengthFailure = durationSec === null ? null : introLengthFailure(durationSec);
+export function validateClip(byteCount: number | null, clip: Clip): string | null {
+  const lengthFailure = clip.durationSec === null ? null : introLengthFailure(clip.durationSec);
   if (lengthFailure?.code === 'too_short') return lengthFailure.message;
-  if (byteCount !== null && shouldCompressVideo(byteCount, durationSec)) return null;
+  if (byteCount !== null && shouldCompressVideo(byteCount, clip)) return null;
   return validateFileSize('video', byteCount);
 }

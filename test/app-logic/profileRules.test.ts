@@ -66,7 +66,7 @@ describe('local files', () => {
     [120, 22],
     [5, null],
   ])('a %d MB clip of %s s is accepted', (megabytes, durationSec) => {
-    expect(validateClip(megabytes * MEGABYTE, durationSec)).toBeNull();
+    expect(validateClip(megabytes * MEGABYTE, { ...FAKE_CLIP, durationSec })).toBeNull();
   });
 
   test.each([
@@ -74,7 +74,11 @@ describe('local files', () => {
     [0, null, /empty/],
     [900, 1200, /over 50 MB/],
   ])('a %d MB clip of %s s is rejected with %s', (megabytes, durationSec, expectedMessage) => {
-    expect(validateClip(megabytes * MEGABYTE, durationSec)).toMatch(expectedMessage);
+    expect(validateClip(megabytes * MEGABYTE, { ...FAKE_CLIP, durationSec })).toMatch(expectedMessage);
+  });
+
+  test('a 120 MB clip that the device cannot decode is rejected', () => {
+    expect(validateClip(120 * MEGABYTE, { ...FAKE_CLIP, poster: null })).toMatch(/over 50 MB/);
   });
 
   test('a photo over 25 MB is rejected', () => {

@@ -1,15 +1,17 @@
-import { act, screen } from '@testing-library/react-native';
+import { INTERESTS } from '@second-take/contract';
+import { act, fireEvent, waitFor, screen } from '@testing-library/react-native';
 import { useEffect, useImperativeHandle } from 'react';
 import { BackHandler } from 'react-native';
 import { EditProfileScreen } from '@/components/editProfile/EditProfileScreen';
 import { IntroScreen } from '@/components/intro/IntroScreen';
 import { RecorderScreen } from '@/components/intro/RecorderScreen';
+import { AboutScreen } from '@/components/onboarding/AboutScreen';
+import { BioScreen } from '@/components/onboarding/BioScreen';
 import { InterestsScreen } from '@/components/onboarding/InterestsScreen';
 import { PhotosScreen } from '@/components/photos/PhotosScreen';
-import { INTERESTS } from '@second-take/contract';
-import { buildMe } from '../app-logic/support/builders';
+import { buildId, buildMe } from '../app-logic/support/builders';
 import { createFakeCapture, FAKE_CLIP, FAKE_PHOTO } from '../app-logic/support/fakeCapture';
-import { createFakeMediaServer } from '../app-logic/support/fakeMediaServer';
+import { buildOwnMedia, createFakeMediaServer } from '../app-logic/support/fakeMediaServer';
 import { buildErrorReply } from './support/fakeServer';
 import { activePlayers } from './support/fakeVideo';
 import { renderApp } from './support/renderApp';
@@ -133,10 +135,14 @@ describe('recorder', () => {
 });
 
 describe('photos', () => {
+  /** The grid renders its slots after its first layout event. */
+  const layOutGrid = () =>
+    fireEvent(screen.getByTestId('photo-grid'), 'layout', {
+      nativeEvent: { layout: { width: 342, height: 428 } },
+    });
+
   async function addPhotos(user) {
-    // The grid renders its slots after its first layout event.
-    const layout = { width: 342, height: 428 };
-    act(() => screen.getByTestId('photo-grid').props.onLayout({ nativeEvent: { layout } }));
+    layOutGrid();
     await user.press(await findButton('Add photo 1'));
     await user.press(await findButton(/Choose from library/));
   }
@@ -154,6 +160,24 @@ describe('photos', () => {
     expect(await findButton('Photo 1, Face found')).toBeOnTheScreen();
   });
 
+  test.each([
+    ['Make first', 3, [3, 1, 2]],
+    ['Move earlier', 3, [1, 3, 2]],
+    ['Move later', 1, [2, 1, 3]],
+  ])('"%s" on photo %d sends the order %j', async (label, photoNumber, expectedOrder) => {
+    const photos = [1, 2, 3].map((number) => buildOwnMedia({ id: buildId(number) }));
+    const me = buildMe({ profile: { ...buildMe().profile, photos } });
+    const { user, server } = await renderScreen(PhotosScreen, { me, handlers: { orderPhotos: null } });
+    layOutGrid();
+    await user.press(await findButton(new RegExp(`^Photo ${photoNumber}`)));
+    await user.press(await findButton(new RegExp(label)));
+    await waitFor(() =>
+      expect(server.getRequests('orderPhotos')).toMatchObject([
+        { body: { ids: expectedOrder.map(buildId) } },
+      ]),
+    );
+  });
+
   test('only six of eight picked photos are uploaded', async () => {
     const { user, server } = await renderScreen(
       PhotosScreen,
@@ -163,6 +187,28 @@ describe('photos', () => {
     await advanceSeconds(5);
     expect(server.getRequests('uploadMedia')).toHaveLength(6);
   });
+});
+
+test('a custom gender label is saved with the chosen group', async () => {
+  const { user, server } = await renderScreen(AboutScreen, { handlers: { updateProfile: buildMe() } });
+  await user.press(await findButton('More'));
+  await user.press(screen.getByLabelText('In my own words'));
+  await user.paste(screen.getByLabelText('Your gender'), 'Two-spirit');
+  await user.press(screen.getByLabelText('Non-binary people'));
+  await user.press(await findButton('Save'));
+  await waitFor(() =>
+    expect(server.getRequests('updateProfile')).toMatchObject([
+      { body: { gender: 'Two-spirit', genderGroup: 'nonbinary' } },
+    ]),
+  );
+});
+
+test('a bio over the limit gets an error and keeps its text', async () => {
+  const { user } = await renderScreen(BioScreen);
+  await user.paste(screen.getByLabelText('Bio'), 'a'.repeat(501));
+  await user.press(await findButton('Save'));
+  expect(await screen.findByText('Keep it to 500 characters.')).toBeOnTheScreen();
+  expect(screen.getByText('501 / 500')).toBeOnTheScreen();
 });
 
 test('an eleventh interest is rejected with a message', async () => {

@@ -6,6 +6,7 @@ import {
   Input,
   Mp4OutputFormat,
   Output,
+  Quality,
 } from 'mediabunny';
 import type { CompressionOptions } from '@/services/capture/types';
 
@@ -24,7 +25,7 @@ export async function compressVideo(blob: Blob, options: CompressionOptions): Pr
       const [width, height] = await Promise.all([track.getDisplayWidth(), track.getDisplayHeight()]);
       const size =
         width > height ? { width: Math.min(width, maxSide) } : { height: Math.min(height, maxSide) };
-      return { ...size, bitrate };
+      return { ...size, quality: new Quality({ bitrate }) };
     },
   });
   if (!conversion.utilizedTracks.some((track) => track.isVideoTrack())) {

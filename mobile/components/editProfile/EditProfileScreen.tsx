@@ -3,15 +3,12 @@ import { Button, Group, Header, Row, Screen, Section } from '@/components/ui';
 import { INTENT_LABELS } from '@/constants/labels';
 import type { ScreenProps } from '@/constants/routes';
 import { useMe } from '@/hooks/useMe';
-import { isolateBidiText } from '@/utils/text';
 import { MediaSummary } from './MediaSummary';
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
   const { id, profile } = useMe();
   const { displayName, gender, intent, bio, interests, place } = profile;
-  const aboutSummary = [displayName, gender, intent && INTENT_LABELS[intent]]
-    .flatMap((text) => (text ? isolateBidiText(text) : []))
-    .join(' · ');
+  const aboutSummary = [displayName, gender, intent && INTENT_LABELS[intent]].filter(Boolean).join('\n');
   const interestSummary = interests
     .flatMap((interestId) => INTEREST_BY_ID.get(interestId)?.label ?? [])
     .join(', ');

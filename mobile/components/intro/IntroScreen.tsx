@@ -48,14 +48,37 @@ export function IntroScreen() {
   return (
     <ProfileStepFrame
       step="intro"
-      title="Now, say hello"
+      title={isSetup ? 'Now, say hello' : 'Your intro'}
       help={`Your profile opens with ${LIMITS.introSeconds.min} to ${LIMITS.introSeconds.max} seconds of you.`}
       footer={
-        <Button
-          label={isSetup ? 'Continue' : 'Done'}
-          disabled={isSetup && !canContinue}
-          onPress={finishStep}
-        />
+        <>
+          {' '}
+          <View className="flex-row gap-2.5">
+            <Button
+              variant={canContinue || pendingIntro ? 'secondary' : 'primary'}
+              icon="radio-button-on"
+              iconTone="like"
+              label="Record"
+              aria-label="Record an intro"
+              onPress={openRecorder}
+              className="flex-1"
+            />
+            <Button
+              variant="secondary"
+              icon="images"
+              label="Library"
+              aria-label="Choose from library"
+              disabled={isPreparing}
+              onPress={chooseFromLibrary}
+              className="flex-1"
+            />
+          </View>
+          <Button
+            label={isSetup ? 'Continue' : 'Done'}
+            disabled={isSetup && !canContinue}
+            onPress={finishStep}
+          />
+        </>
       }
     >
       <DeviceRequestNotice state={requestState} />
@@ -66,29 +89,7 @@ export function IntroScreen() {
           message="Add a new one to go live again."
         />
       )}
-      <View className="-mb-4 grow gap-3">
-        <View className="min-h-[150px] grow">{renderCard()}</View>
-        <View className="flex-row gap-2.5">
-          <Button
-            variant={canContinue || pendingIntro ? 'secondary' : 'primary'}
-            icon="radio-button-on"
-            iconTone="like"
-            label="Record"
-            aria-label="Record an intro"
-            onPress={openRecorder}
-            className="flex-1"
-          />
-          <Button
-            variant="secondary"
-            icon="images"
-            label="Library"
-            aria-label="Choose from library"
-            disabled={isPreparing}
-            onPress={chooseFromLibrary}
-            className="flex-1"
-          />
-        </View>
-      </View>
+      <View className="-mb-5 min-h-[150px] grow">{renderCard()}</View>
     </ProfileStepFrame>
   );
 }

@@ -1,12 +1,6 @@
-import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, Photo, Text, type IconName } from '@/components/ui';
-import { PALETTES } from '@/constants/colors';
-import { ThemeScope } from '@/context/theme';
 import { useMe } from '@/hooks/useMe';
-
-const { black } = PALETTES.dark;
-const SCRIM_COLORS = [`${black}1A`, `${black}66`, `${black}F2`] as const;
 
 const TIPS: { icon: IconName; text: string }[] = [
   { icon: 'sunny', text: 'Face a window or a lamp' },
@@ -25,28 +19,29 @@ const CORNER_CLASSES = [
 export function IntroTips() {
   const photo = useMe().profile.photos.find(({ status }) => status === 'ready');
   return (
-    <ThemeScope scheme="dark" className="grow">
+    <View className="grow overflow-hidden rounded-card bg-group">
       <Photo
         uri={photo?.url}
         thumbhash={photo?.thumbhash}
         focus={photo?.focus}
-        className="grow rounded-card p-3.5"
+        className="min-h-[104px] grow"
       >
-        <LinearGradient colors={SCRIM_COLORS} style={StyleSheet.absoluteFill} />
-        <View className="grow justify-end gap-2.5 p-4">
+        <View className="absolute inset-3.5">
           {CORNER_CLASSES.map((cornerClass) => (
             <View key={cornerClass} className={`absolute h-7 w-7 border-white ${cornerClass}`} />
           ))}
-          {TIPS.map(({ icon, text }) => (
-            <View key={icon} className="flex-row items-center gap-2.5">
-              <Icon name={icon} size={16} />
-              <Text variant="small" weight="medium" className="shrink">
-                {text}
-              </Text>
-            </View>
-          ))}
         </View>
       </Photo>
-    </ThemeScope>
+      <View className="gap-2 px-4 py-3.5">
+        {TIPS.map(({ icon, text }) => (
+          <View key={icon} className="flex-row items-center gap-2.5">
+            <Icon name={icon} size={16} tone="muted" />
+            <Text variant="small" weight="medium" className="shrink">
+              {text}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </View>
   );
 }

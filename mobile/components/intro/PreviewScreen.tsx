@@ -8,7 +8,9 @@ import type { ScreenProps } from '@/constants/routes';
 import { useIntroPreview } from '@/hooks/profile/useIntroPreview';
 import { PromptPicker } from './PromptPicker';
 
-const CARD_HEIGHT_RATIO = 0.55;
+// Close to the card's size in Discover, with the prompt visible below it.
+const CARD_HEIGHT_RATIO = 0.62;
+const MIN_CARD_HEIGHT = 370;
 
 const SUBMIT_LABELS = { device: 'Use this intro', draft: 'Use this intro', published: 'Save' };
 
@@ -33,7 +35,7 @@ export function PreviewScreen({ route: { params } }: ScreenProps<'PreviewIntro'>
         </>
       }
     >
-      <View style={{ height: windowHeight * CARD_HEIGHT_RATIO }}>
+      <View style={{ height: Math.max(windowHeight * CARD_HEIGHT_RATIO, MIN_CARD_HEIGHT) }}>
         <CardFace
           card={card}
           myInterestIds={[]}

@@ -1,5 +1,5 @@
 import { Intent } from '@second-take/contract';
-import { useController } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 import { FieldError, FormTextField, OptionRow, Section } from '@/components/ui';
 import { INTENT_LABELS } from '@/constants/labels';
@@ -26,10 +26,13 @@ export function AboutScreen() {
     control: form.control,
     name: 'intent',
   });
+  // On a small screen, an invalid field can be below the fold.
+  const hasErrors = Object.keys(useFormState({ control: form.control }).errors).length > 0;
+  const errorSummary = hasErrors ? 'Finish the parts marked in red.' : undefined;
 
   return (
     <ProfileFormFrame
-      form={form}
+      form={{ ...form, error: form.error ?? errorSummary }}
       title="About you"
       help="This goes on your card. You can change it any time."
     >

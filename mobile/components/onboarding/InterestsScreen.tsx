@@ -1,7 +1,7 @@
 import { LIMITS, ProfileFields } from '@second-take/contract';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Chip, ChipGroup, EmptyState, FieldError, Section, TextField } from '@/components/ui';
+import { Chip, ChipGroup, FieldError, InlineNotice, Section, TextField } from '@/components/ui';
 import { useProfileForm } from '@/hooks/profile/useProfileForm';
 import { useMe } from '@/hooks/useMe';
 import { useAppDispatch } from '@/store/hooks';
@@ -49,7 +49,7 @@ export function InterestsScreen() {
         </Section>
       ))}
       {sections.length === 0 && (
-        <EmptyState
+        <InlineNotice
           icon="search"
           title="Nothing by that name"
           message="Try another word, or mention it in your bio."

@@ -1,21 +1,16 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { Button, Group, Icon, Row, SwitchRow, TextField } from '@/components/ui';
+import { SettingSwitch } from '@/components/settings/SettingSwitch';
+import { Button, Group, Icon, Row, TextField } from '@/components/ui';
 import { useLocationEditor } from '@/hooks/profile/useLocationEditor';
 import { useProfileStep } from '@/hooks/profile/useProfileStep';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useMe } from '@/hooks/useMe';
-import { useUpdateSettingsMutation } from '@/store/me/api';
 import { CityResults } from './CityResults';
 import { DeviceRequestNotice } from './DeviceRequestNotice';
 import { ProfileStepFrame } from './ProfileStepFrame';
 
 function SavedLocation() {
-  const { profile, settings } = useMe();
-  const [updateSettings] = useUpdateSettingsMutation();
-  const [setHideDistance] = useAsyncAction((hideDistance: boolean) =>
-    updateSettings({ body: { hideDistance } }).unwrap(),
-  );
+  const { profile } = useMe();
   return (
     <Group>
       <Row
@@ -24,12 +19,11 @@ function SavedLocation() {
         detail="You’ll see people near here."
         trailing={<Icon name="checkmark-circle" size={22} tone="success" />}
       />
-      <SwitchRow
+      <SettingSwitch
+        name="hideDistance"
         icon="eye-off"
         label="Hide my distance"
         detail="Leaves it off your card."
-        value={settings.hideDistance}
-        onChange={setHideDistance}
       />
     </Group>
   );
@@ -50,7 +44,13 @@ export function LocationScreen() {
       step="location"
       title="Where are you?"
       help="People see a rough distance, never where you are."
-      footer={<Button label={isSetup ? 'Continue' : 'Done'} disabled={!hasLocation} onPress={finishStep} />}
+      footer={
+        <Button
+          label={isSetup ? 'Continue' : 'Done'}
+          disabled={!hasLocation || cityQuery !== ''}
+          onPress={finishStep}
+        />
+      }
     >
       <TextField kind="search" label="Type your city" value={cityText} onChangeText={setCityText} />
       {cityQuery ? (

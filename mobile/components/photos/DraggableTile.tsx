@@ -1,4 +1,3 @@
-import { selectionAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -6,7 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { Slot } from '@/utils/photoGrid';
 
 // A drag starts after a long press, so that a swipe still scrolls the screen.
-const LONG_PRESS_MS = 220;
+export const DRAG_DELAY_MS = 300;
 const TIMING = { duration: 200 };
 
 interface DraggableTileProps {
@@ -18,8 +17,6 @@ interface DraggableTileProps {
   children: ReactNode;
 }
 
-const playHaptic = () => void selectionAsync();
-
 /** Animates to `slot`. During a drag it takes the size of `slot` but follows the pointer. */
 export function DraggableTile({ slot, isEnabled, onDragMove, onDrop, children }: DraggableTileProps) {
   const { left, top, width, height } = slot;
@@ -30,11 +27,10 @@ export function DraggableTile({ slot, isEnabled, onDragMove, onDrop, children }:
 
   const pan = Gesture.Pan()
     .enabled(isEnabled)
-    .activateAfterLongPress(LONG_PRESS_MS)
+    .activateAfterLongPress(DRAG_DELAY_MS)
     .onStart(({ x, y }) => {
       dragOrigin.set({ x: left + x, y: top + y });
       anchor.set({ x: x / width, y: y / height });
-      scheduleOnRN(playHaptic);
       scheduleOnRN(onDragMove, left + x, top + y);
     })
     .onUpdate(({ translationX, translationY }) => {

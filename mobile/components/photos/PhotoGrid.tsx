@@ -48,7 +48,8 @@ export function PhotoGrid({ items, onAdd, onPressItem, onMoveItem }: PhotoGridPr
           ),
       )}
       {items.map((item, index) => {
-        const slot = slots[displayOrder.indexOf(item)];
+        const displayIndex = displayOrder.indexOf(item);
+        const slot = slots[displayIndex];
         return (
           slot && (
             <DraggableTile
@@ -58,7 +59,7 @@ export function PhotoGrid({ items, onAdd, onPressItem, onMoveItem }: PhotoGridPr
               onDragMove={(x, y) => updateDrag(index, x, y)}
               onDrop={() => finishDrag(item)}
             >
-              <PhotoTile item={item} index={index} onPress={() => onPressItem(item)} />
+              <PhotoTile item={item} index={displayIndex} onPress={() => onPressItem(item)} />
               {drag?.fromIndex === index && (
                 <View
                   testID="dragged-photo"

@@ -1,13 +1,18 @@
+import { selectionAsync } from 'expo-haptics';
 import { ActivityIndicator, View } from 'react-native';
 import { Icon, Photo, Pill, Text, Touchable } from '@/components/ui';
 import { ThemeScope, useTheme } from '@/context/theme';
 import type { MediaItem } from '@/store/uploads/selectors';
 import { isUploadActive } from '@/store/uploads/transitions';
+import { DRAG_DELAY_MS } from './DraggableTile';
+
+// A long press cancels `onPress`. It must be detected before the drag starts, or a drop would open the menu.
+const LONG_PRESS_MS = DRAG_DELAY_MS - 60;
 
 interface PhotoTileProps {
   item: MediaItem;
   index: number;
-  onPress: (() => void) | undefined;
+  onPress: () => void;
 }
 
 /** Returns null for a published photo. */
@@ -42,7 +47,13 @@ export function PhotoTile({ item, index, onPress }: PhotoTileProps) {
   const label = [`Photo ${index + 1}`, showsFaceResult ? faceText : statusText].filter(Boolean).join(', ');
 
   return (
-    <Touchable aria-label={label} onPress={onPress} className="flex-1">
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      delayLongPress={LONG_PRESS_MS}
+      onLongPress={() => void selectionAsync()}
+      className="flex-1"
+    >
       <ThemeScope scheme="dark" className="pointer-events-none flex-1">
         <Photo
           uri={imageUri}

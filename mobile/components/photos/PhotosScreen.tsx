@@ -23,7 +23,7 @@ export function PhotosScreen() {
   return (
     <ProfileStepFrame
       step="photos"
-      title="Show your face first"
+      title={isSetup ? 'Show your face first' : 'Your photos'}
       help="Add up to six. Your first photo must clearly show your face. Hold and drag to reorder."
       footer={
         <Button

@@ -12,9 +12,9 @@ export async function inspectClip(capture: Capture, uri: string): Promise<ClipIn
   const reportedDurationSec = await capture.getVideoDuration(uri).catch(() => 0);
   // Players report 0 for a container without a duration.
   const durationSec = reportedDurationSec > 0 ? reportedDurationSec : null;
-
-  const errorMessage = validateClip(byteCount, durationSec);
-  if (errorMessage) return { errorMessage };
   const poster = await capture.extractFrame(uri, POSTER_TIME_SEC).catch(() => null);
-  return { clip: { uri, durationSec, poster } };
+
+  const clip = { uri, durationSec, poster };
+  const errorMessage = validateClip(byteCount, clip);
+  return errorMessage ? { errorMessage } : { clip };
 }

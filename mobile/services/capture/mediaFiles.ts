@@ -2,6 +2,7 @@ import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { createVideoPlayer } from 'expo-video';
 import { getThumbnailAsync } from 'expo-video-thumbnails';
+import type * as Compressor from 'react-native-compressor';
 import type { LocalImage } from '@/utils/localMedia';
 import type { CompressionOptions } from './types';
 
@@ -30,8 +31,8 @@ export const extractFrame = (uri: string, timeSec: number): Promise<LocalImage> 
 
 export async function compressVideo(uri: string, options: CompressionOptions): Promise<string> {
   const { maxSide, bitrate, signal, onProgress } = options;
-  // Imported on first use: the import throws in Expo Go, which lacks the native module.
-  const { Video } = await import('react-native-compressor');
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- loaded on first use, because Expo Go lacks the native module
+  const { Video } = require('react-native-compressor') as typeof Compressor;
   return Video.compress(
     uri,
     {

@@ -1,16 +1,23 @@
 import type { ListenerEffectAPI } from '@reduxjs/toolkit';
+import { selectIsOnline } from '@/store/connection/slice';
 import type { AppDispatch, RootState, ThunkExtra } from '@/store/types';
 import { getBackoffMs } from '@/utils/backoff';
 import { isTransient, toFailure } from '@/utils/failure';
-import { selectIsOnline } from '@/store/connection/slice';
 
 const MAX_RETRY_COUNT = 3;
 
 /** Its `signal` aborts, and `pause`, `delay` and `condition` reject, when the upload is cancelled. */
 export type UploadContext = ListenerEffectAPI<RootState, AppDispatch, ThunkExtra>;
 
-/** A retry cannot succeed with this file. `message` is shown to the member. */
-export class InvalidFileError extends Error {}
+/** `message` is shown to the member. */
+export class InvalidFileError extends Error {
+  readonly canRetry: boolean;
+
+  constructor(message: string, { canRetry } = { canRetry: false }) {
+    super(message);
+    this.canRetry = canRetry;
+  }
+}
 
 export async function waitForState(context: UploadContext, predicate: (state: RootState) => boolean) {
   if (!predicate(context.getState())) await context.condition((_, state) => predicate(state));

@@ -1,3 +1,4 @@
+import { reconnected } from '@/store/events';
 import { selectMe } from '@/store/me/api';
 import { signedIn } from '@/store/session/slice';
 import { toastShown } from '@/store/toast/slice';
@@ -8,20 +9,19 @@ import { selectCancelledMedia } from './selectors';
 import { selectUpload, selectUploads, uploadQueued, uploadRestarted } from './slice';
 import { deleteCancelledMedia } from './thunks';
 import { isUploadActive } from './transitions';
-import { reconnected } from '@/store/events';
 
 /** After setup, the member may be on any screen when an intro finishes. Setup shows its status inline. */
-function showIntroResult({ dispatch, getState }: UploadContext, uploadId: string) {
-  const upload = selectUpload(getState(), uploadId);
-  if (upload?.source.kind !== 'video' || selectMe(getState())?.setupStep) return;
+function showIntroResult(context: UploadContext, uploadId: string) {
+  const upload = selectUpload(context.getState(), uploadId);
+  if (upload?.source.kind !== 'video' || selectMe(context.getState())?.setupStep) return;
   if (upload.state.status === 'failed') {
-    dispatch(toastShown('Your new intro didn’t upload. Open Edit profile to see why.', 'error'));
+    context.dispatch(toastShown('Your new intro didn’t upload. Open Edit profile to see why.', 'error'));
   }
   if (upload.state.status === 'ready') {
     const message = upload.source.isPreviewed
       ? 'Your new intro is on your profile.'
       : 'Your new intro is ready to preview in Edit profile.';
-    dispatch(toastShown(message, 'success'));
+    context.dispatch(toastShown(message, 'success'));
   }
 }
 
@@ -48,9 +48,9 @@ export const registerUploadsListeners: RegisterListeners = (startListening) => {
   // `signedIn` is also dispatched at launch, after rehydration.
   startListening({
     actionCreator: signedIn,
-    effect(_, { dispatch, getState }) {
-      for (const { uploadId } of selectUploads(getState()).filter(isUploadActive)) {
-        dispatch(uploadRestarted({ uploadId }));
+    effect(_, context) {
+      for (const { uploadId } of selectUploads(context.getState()).filter(isUploadActive)) {
+        context.dispatch(uploadRestarted({ uploadId }));
       }
     },
   });

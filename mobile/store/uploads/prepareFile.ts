@@ -12,7 +12,7 @@ import type { Upload, UploadSource } from './types';
 const shouldCompress = (source: UploadSource, byteCount: number) =>
   source.kind === 'photo'
     ? shouldResizePhoto(byteCount, source.file)
-    : shouldCompressVideo(byteCount, source.file.durationSec);
+    : shouldCompressVideo(byteCount, source.file);
 
 function compressFile({ dispatch, extra, signal }: UploadContext, { uploadId, source }: Upload) {
   const { capture } = extra.services;
@@ -36,14 +36,15 @@ export async function prepareFile(context: UploadContext, upload: Upload): Promi
   if (compressedUri && (await getFileSize(compressedUri))) return compressedUri;
   const sourceByteCount = await getFileSize(source.file.uri);
 
-  let uri = source.file.uri;
-  if (sourceByteCount !== null && shouldCompress(source, sourceByteCount)) {
-    // If compression fails, the original may still be within the size limit.
-    uri = await context.pause(compressFile(context, upload).catch(() => source.file.uri));
-  }
+  const needsCompression = sourceByteCount !== null && shouldCompress(source, sourceByteCount);
+  // If compression fails, the original may still be within the size limit.
+  const uri = needsCompression
+    ? await context.pause(compressFile(context, upload).catch(() => source.file.uri))
+    : source.file.uri;
 
   const errorMessage = validateFileSize(source.kind, await getFileSize(uri));
-  if (errorMessage) throw new InvalidFileError(errorMessage);
+  // iOS interrupts compression when the app enters the background, so a retry can succeed.
+  if (errorMessage) throw new InvalidFileError(errorMessage, { canRetry: needsCompression });
   if (uri !== source.file.uri) context.dispatch(uploadStepFinished({ uploadId, compressedUri: uri }));
   return uri;
 }

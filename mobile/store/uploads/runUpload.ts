@@ -70,7 +70,8 @@ async function refetchMe({ dispatch }: UploadContext) {
 }
 
 function toFailedState(error: unknown): UploadState {
-  if (error instanceof InvalidFileError) return { status: 'failed', message: error.message, canRetry: false };
+  if (error instanceof InvalidFileError)
+    return { status: 'failed', message: error.message, canRetry: error.canRetry };
   const failure = toFailure(error);
   return { status: 'failed', message: failure.message, canRetry: isTransient(failure) };
 }

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { SetupStep } from '@second-take/contract';
+import { ffmpegFile } from '../media-fixtures';
 import type { Member } from '../members';
 import type { TestServer } from '../server';
 
@@ -24,6 +25,10 @@ export async function rewindSetup(
     .execute();
   if (step === 'intro') await member.api.deleteMedia({ params: { id: member.videoId } });
 }
+
+/** An MPEG-4 Part 2 video, which ffmpeg can decode and Chromium cannot. */
+export const createUnplayableClip = (durationSec: number) =>
+  ffmpegFile('mov', `-f lavfi -i testsrc2=size=90x160:rate=10 -t ${durationSec} -c:v mpeg4`.split(' '));
 
 /** Presses "Choose from library", and answers the picker with `files`. */
 export async function chooseFromLibrary(page: Page, files: string | string[]) {
