@@ -31,8 +31,7 @@ export async function loadCards(ctx: Context, viewerId: string, userIds: string[
       ])
       .where(sql<boolean>`them.user_id = any(${userIds})`)
       .where(sql<boolean>`(them.display_name, them.gender, them.intent) is not null`)
-      // A scalar subquery is not merged into the join, which would take longer to plan than to run.
-      .where(sql<boolean>`(select ${visibleTo(viewerId, sql.ref('them.user_id'))})`)
+      .where(visibleTo(viewerId, sql.ref('them.user_id')))
       .$narrowType<{ displayName: NotNull; gender: NotNull; intent: NotNull }>()
       .execute(),
     loadPublishedMedia(ctx, viewerId, userIds),
