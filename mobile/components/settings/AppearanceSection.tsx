@@ -1,4 +1,4 @@
-import { Group, Section, Segmented, SwitchRow } from '@/components/ui';
+import { Group, Row, Section, Segmented, SwitchRow } from '@/components/ui';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { devicePreferencesChanged, selectAutoplay, selectTheme } from '@/store/device/slice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -23,14 +23,16 @@ export function AppearanceSection() {
         onChange={(theme) => dispatch(devicePreferencesChanged({ theme }))}
       />
       <Group>
-        <SwitchRow
-          icon="play"
-          label="Autoplay intros"
-          detail={isMotionReduced ? 'Off while your phone is set to reduce motion.' : undefined}
-          value={isAutoplayEnabled && !isMotionReduced}
-          disabled={isMotionReduced}
-          onChange={(autoplay) => dispatch(devicePreferencesChanged({ autoplay }))}
-        />
+        {isMotionReduced ? (
+          <Row icon="play" label="Autoplay intros" detail="Your phone is set to reduce motion." value="Off" />
+        ) : (
+          <SwitchRow
+            icon="play"
+            label="Autoplay intros"
+            value={isAutoplayEnabled}
+            onChange={(autoplay) => dispatch(devicePreferencesChanged({ autoplay }))}
+          />
+        )}
       </Group>
     </Section>
   );

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import {
   Button,
   Confirmation,
@@ -21,10 +22,7 @@ export function DeleteAccountScreen() {
   const closeSheet = () => setConfirming(false);
 
   return (
-    <Screen
-      header={<Header title="Delete account" />}
-      footer={<Button variant="danger" label="Delete my account" onPress={() => setConfirming(true)} />}
-    >
+    <Screen header={<Header title="Delete account" />}>
       <InlineNotice
         tone="warning"
         title="Paying for Plus? Cancel it in the store"
@@ -58,6 +56,10 @@ export function DeleteAccountScreen() {
           />
         </Group>
       </Section>
+      {/* Not in the footer, so that a small screen shows every consequence before the button. */}
+      <View className="grow justify-end">
+        <Button variant="danger" label="Delete my account" onPress={() => setConfirming(true)} />
+      </View>
       <Sheet open={isConfirming} label="Confirm deletion" onClose={closeSheet}>
         <Confirmation
           {...deletion}

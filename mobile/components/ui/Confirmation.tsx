@@ -36,7 +36,7 @@ export function Confirmation({
           busy={busy}
           onPress={onConfirm}
         />
-        <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
+        <Button variant="secondary" label={cancelLabel} disabled={busy} onPress={onCancel} />
       </View>
     </>
   );
