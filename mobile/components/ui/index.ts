@@ -31,7 +31,6 @@ export { Sheet } from './Sheet';
 export { SheetPanel } from './SheetPanel';
 export { Loading, Skeleton, SkeletonRows } from './Skeleton';
 export { SliderRow } from './SliderRow';
-export { Squircle } from './Squircle';
 export { IconMessage } from './IconMessage';
 export { StepFrame } from './StepFrame';
 export { SwitchRow } from './SwitchRow';
