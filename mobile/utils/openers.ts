@@ -1,8 +1,6 @@
 import type { Card, Interest, INTRO_PROMPTS } from '@second-take/contract';
 import { compareInterests } from './cards';
 
-const OPENER_COUNT = 3;
-
 const PROMPT_OPENERS: Record<(typeof INTRO_PROMPTS)[number], string> = {
   'My perfect Sunday': 'Is there room for two in that Sunday?',
   'The last thing that made me laugh': 'What never fails to make you laugh?',
@@ -46,13 +44,13 @@ function getInterestOpener({ id, label, category }: Interest): string {
 }
 
 /** First messages for `card`: from shared interests, then from the intro's prompt, then general ones. */
-export function suggestOpeners(card: Card, myInterestIds: string[]): string[] {
+export function suggestOpeners(card: Card, myInterestIds: string[], openerCount: number): string[] {
   const interestOpeners = compareInterests(card.interests, myInterestIds)
     .filter(({ isShared }) => isShared)
-    .slice(0, OPENER_COUNT - 1)
+    .slice(0, openerCount - 1)
     .map(getInterestOpener);
   const promptOpener = OPENER_BY_PROMPT.get(card.video?.prompt ?? '');
   return [...interestOpeners, promptOpener, ...FALLBACK_OPENERS]
     .filter((opener) => opener !== undefined)
-    .slice(0, OPENER_COUNT);
+    .slice(0, openerCount);
 }

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { Pill, Touchable } from '@/components/ui';
@@ -9,6 +9,7 @@ import { PALETTES } from '@/constants/colors';
 import { ThemeScope } from '@/context/theme';
 import { PROGRESS_INTERVAL_SEC, type PlaybackProgress } from '@/hooks/video/useIntroPlayer';
 import { usePlaybackState } from '@/hooks/video/usePlaybackState';
+import { getCueIndex, splitIntoCues } from '@/utils/captions';
 import { formatDistanceAndIntent, type PlayableCard } from '@/utils/cards';
 import { CardPlaybackControls } from './CardPlaybackControls';
 import { CardSummary } from './CardSummary';
@@ -47,6 +48,9 @@ export function CardFace({
   const { video } = card;
   const playback = usePlaybackState(video?.url);
   const progress = useSharedValue(0);
+  const cues = splitIntoCues(video?.caption ?? '');
+  const [cueIndex, setCueIndex] = useState(0);
+  const cue = playback.isMuted && !playback.isPaused && !playback.hasFailed ? cues[cueIndex] : undefined;
   const summary = (
     <CardSummary card={card} myInterestIds={myInterestIds} hasChevron={Boolean(onOpenProfile)} />
   );
@@ -68,6 +72,7 @@ export function CardFace({
           hasFailed={playback.hasFailed}
           onProgress={(update) => {
             updateProgressLine(update.currentTime / video.durationSec);
+            setCueIndex(getCueIndex(cues.length, update.currentTime));
             onProgress?.(update);
           }}
           onError={() => {
@@ -83,8 +88,8 @@ export function CardFace({
       <View style={styles.footer}>
         <View style={styles.details}>
           <View className="pointer-events-none items-start gap-2">
+            {cue !== undefined && <Caption text={cue} />}
             {video?.prompt ? <Pill variant="overMedia" icon="chatbox-ellipses" label={video.prompt} /> : null}
-            {video?.caption && playback.isMuted ? <Caption text={video.caption} /> : null}
           </View>
           {onOpenProfile ? (
             <Touchable
@@ -108,7 +113,7 @@ export function CardFace({
 
 // `box-none` passes taps between the controls through to the video.
 const styles = StyleSheet.create({
-  scrim: { position: 'absolute', bottom: 0, width: '100%', height: 320, pointerEvents: 'none' },
+  scrim: { position: 'absolute', bottom: 0, width: '100%', height: 260, pointerEvents: 'none' },
   footer: {
     flexDirection: 'row',
     alignItems: 'flex-end',

@@ -30,8 +30,8 @@ export function CardPlaybackControls({ playback, canPress }: CardPlaybackControl
         className="absolute inset-0 items-center justify-center"
       >
         <Pill variant="overMedia" icon={icon} label={label} className="absolute right-3.5 top-7" />
-        {playback.isPaused && (
-          <View className="mb-32 h-[72px] w-[72px] items-center justify-center rounded-full bg-black/60 pl-1">
+        {playback.isPaused && !playback.hasFailed && (
+          <View className="mb-12 h-[72px] w-[72px] items-center justify-center rounded-full bg-black/60 pl-1">
             <Icon name="play" size={34} />
           </View>
         )}

@@ -31,7 +31,8 @@ export const CardSummary = memo(function CardSummary({ card, myInterestIds, hasC
         </Text>
       </View>
       {interests.length > 0 && (
-        <View className="flex-row flex-wrap gap-1.5 pt-0.5">
+        // Shows one row: a pill that does not fit wraps below the clipped area.
+        <View className="max-h-9 flex-row flex-wrap gap-x-1.5 gap-y-3 overflow-hidden">
           {interests.map(({ id, emoji, label, isShared }) => (
             <Pill key={id} variant={isShared ? 'primary' : 'overScrim'} label={`${emoji} ${label}`} />
           ))}

@@ -1,5 +1,5 @@
 import type { Match } from '@second-take/contract';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   Button,
   Chip,
@@ -21,9 +21,12 @@ import { isolateBidiText } from '@/utils/text';
 import { CelebrationScreen } from './CelebrationScreen';
 import { PhotoPair } from './PhotoPair';
 
+const COMPACT_WINDOW_HEIGHT = 700;
+
 function MatchCelebration({ match }: { match: Match }) {
   const navigation = useAppNavigation();
   const { profile } = useMe();
+  const openerCount = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? 2 : 3;
   const openChat = (opener?: string) => navigation.replace('Chat', { matchId: match.id, opener });
   return (
     <CelebrationScreen
@@ -42,7 +45,7 @@ function MatchCelebration({ match }: { match: Match }) {
       />
       <Section label="Break the ice">
         <ChipGroup>
-          {suggestOpeners(match.profile, profile.interests).map((opener) => (
+          {suggestOpeners(match.profile, profile.interests, openerCount).map((opener) => (
             <Chip key={opener} role="button" label={opener} onPress={() => openChat(opener)} />
           ))}
         </ChipGroup>

@@ -6,6 +6,7 @@ import { IntroPlayer } from '@/components/video/IntroPlayer';
 import { useMe } from '@/hooks/useMe';
 import { compareInterests, formatDistanceAndIntent } from '@/utils/cards';
 import { isolateBidiText } from '@/utils/text';
+import { PROFILE_HEADER_HEIGHT } from './ProfileHeader';
 
 const INTRO_HEIGHT_FRACTION = 0.58;
 const MIN_PHOTO_ASPECT_RATIO = 2 / 3;
@@ -28,7 +29,7 @@ export function ProfileSkeleton() {
   );
 }
 
-function InterestsSection({ card, isPreview }: ProfileContentProps) {
+function InterestsSection({ card, isPreview }: Pick<ProfileContentProps, 'card' | 'isPreview'>) {
   const { profile } = useMe();
   const interests = compareInterests(card.interests, isPreview ? [] : profile.interests);
   const sharedCount = interests.filter(({ isShared }) => isShared).length;
@@ -47,14 +48,21 @@ function InterestsSection({ card, isPreview }: ProfileContentProps) {
 interface ProfileContentProps {
   card: Card;
   isPreview: boolean;
+  onIntroVisibilityChange: (isVisible: boolean) => void;
 }
 
-export function ProfileContent({ card, isPreview }: ProfileContentProps) {
+export function ProfileContent({ card, isPreview, onIntroVisibilityChange }: ProfileContentProps) {
   const { video, photos } = card;
   const [firstPhoto] = photos;
   const introStyle = { height: useIntroHeight() };
   return (
-    <ScrollView tabIndex={0}>
+    <ScrollView
+      tabIndex={0}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) =>
+        onIntroVisibilityChange(nativeEvent.contentOffset.y < introStyle.height - PROFILE_HEADER_HEIGHT)
+      }
+    >
       {video ? (
         <IntroPlayer intro={video} fallbackPhoto={firstPhoto} className="rounded-card" style={introStyle} />
       ) : (

@@ -1,22 +1,22 @@
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, EmptyState, IconButton, QueryState } from '@/components/ui';
+import { useState } from 'react';
+import { Button, EmptyState, QueryState, Screen } from '@/components/ui';
 import type { ScreenProps } from '@/constants/routes';
 import { useProfileDetail } from '@/hooks/discover/useProfileDetail';
+import { toFailure } from '@/utils/failure';
 import { ProfileContent, ProfileSkeleton } from './ProfileContent';
+import { ProfileHeader } from './ProfileHeader';
 import { SwipeButtons } from './SwipeButtons';
-
-const BUTTON_TOP_MARGIN = 12;
 
 export function ProfileDetailScreen({ navigation, route }: ScreenProps<'ProfileDetail'>) {
   const { userId, from } = route.params;
-  const { top, bottom } = useSafeAreaInsets();
   const isPreview = from === 'self';
   const canSwipe = from === 'deck' || from === 'views';
   const query = useProfileDetail(userId, isPreview);
+  const [isIntroVisible, setIsIntroVisible] = useState(true);
+  const displayName = query.currentData?.displayName;
+  const isUnavailable = query.isError && toFailure(query.error).code === 'not_found';
   const closeScreen = () => navigation.goBack();
-  const openSafety = () =>
-    navigation.navigate('Safety', { userId, displayName: query.currentData?.displayName ?? null });
+  const openSafety = () => navigation.navigate('Safety', { userId, displayName: displayName ?? null });
 
   const unavailableState = (
     <EmptyState
@@ -29,28 +29,21 @@ export function ProfileDetailScreen({ navigation, route }: ScreenProps<'ProfileD
   );
 
   return (
-    <View className="flex-1 bg-page" style={{ paddingTop: top, paddingBottom: bottom }}>
-      <View className="absolute left-4 z-10" style={{ top: top + BUTTON_TOP_MARGIN }}>
-        <IconButton variant="overMedia" icon="chevron-down" label="Close" onPress={closeScreen} />
-      </View>
-      {!isPreview && (
-        <View className="absolute right-4 z-10" style={{ top: top + BUTTON_TOP_MARGIN }}>
-          <IconButton
-            variant="overMedia"
-            icon="shield-outline"
-            label="Report or block"
-            onPress={openSafety}
-          />
-        </View>
-      )}
+    <Screen fixed>
+      <ProfileHeader
+        isOverMedia={query.currentData !== undefined && !isUnavailable && isIntroVisible}
+        title={displayName}
+        onClose={closeScreen}
+        onOpenSafety={isPreview ? undefined : openSafety}
+      />
       <QueryState query={query} skeleton={<ProfileSkeleton />} notFound={unavailableState}>
         {(card) => (
           <>
-            <ProfileContent card={card} isPreview={isPreview} />
+            <ProfileContent card={card} isPreview={isPreview} onIntroVisibilityChange={setIsIntroVisible} />
             {canSwipe && <SwipeButtons card={card} onSwiped={closeScreen} />}
           </>
         )}
       </QueryState>
-    </View>
+    </Screen>
   );
 }
