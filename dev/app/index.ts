@@ -28,6 +28,8 @@ const browserStandIns = {
   notices: browserNotices,
   realtime: browserRealtime,
   reminders: browserReminders,
+  // The browser manages its own HTTP cache.
+  resetMediaCache: () => Promise.resolve(),
   sharing: browserSharing,
 };
 

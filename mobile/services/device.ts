@@ -1,5 +1,6 @@
 import { deviceCapture } from './capture/device';
 import { deviceCore } from './core/device';
+import { resetDeviceMediaCache } from './mediaCache/device';
 import { deviceNotices } from './notices/device';
 import { deviceRealtime } from './realtime/device';
 import { deviceReminders } from './reminders/device';
@@ -12,5 +13,6 @@ export const deviceServices: Omit<Services, 'apiUrl' | 'billing'> = {
   notices: deviceNotices,
   realtime: deviceRealtime,
   reminders: deviceReminders,
+  resetMediaCache: resetDeviceMediaCache,
   sharing: deviceSharing,
 };

@@ -14,6 +14,8 @@ export interface Services extends CoreServices {
   realtime: Realtime;
   reminders: Reminders;
   sharing: Sharing;
+  /** Deletes cached photos and videos. */
+  resetMediaCache: () => Promise<void>;
   /** Null while subscriptions are not on sale. */
   billing: Billing | null;
 }

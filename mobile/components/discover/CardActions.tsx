@@ -4,15 +4,20 @@ import { IconButton } from '@/components/ui';
 import { useRewind } from '@/hooks/discover/useRewind';
 
 interface CardActionsProps {
+  isFocusable: boolean;
   canPress: () => boolean;
   onSwipe: (action: SwipeAction) => void;
 }
 
-export function CardActions({ canPress, onSwipe }: CardActionsProps) {
+export function CardActions({ isFocusable, canPress, onSwipe }: CardActionsProps) {
   const rewindPass = useRewind();
-  const guardPress = (onPress: () => void) => () => {
-    if (canPress()) onPress();
-  };
+  const getPressProps = (onPress: () => void) =>
+    ({
+      tabIndex: isFocusable ? 0 : -1,
+      onPress: () => {
+        if (canPress()) onPress();
+      },
+    }) as const;
   return (
     <View className="items-center gap-3">
       <IconButton
@@ -20,21 +25,21 @@ export function CardActions({ canPress, onSwipe }: CardActionsProps) {
         tone="plus"
         icon="arrow-undo"
         label="Rewind"
-        onPress={guardPress(rewindPass)}
+        {...getPressProps(rewindPass)}
       />
       <IconButton
         variant="outlined"
         size={56}
         icon="close"
         label="Pass"
-        onPress={guardPress(() => onSwipe('pass'))}
+        {...getPressProps(() => onSwipe('pass'))}
       />
       <IconButton
         variant="like"
         size={56}
         icon="heart"
         label="Like"
-        onPress={guardPress(() => onSwipe('like'))}
+        {...getPressProps(() => onSwipe('like'))}
       />
     </View>
   );

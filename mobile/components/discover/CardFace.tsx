@@ -46,6 +46,7 @@ export function CardFace({
   onVideoError,
 }: CardFaceProps) {
   const { video } = card;
+  const isActive = videoMode === 'play';
   const playback = usePlaybackState(video?.url);
   const progress = useSharedValue(0);
   const cues = splitIntoCues(video?.caption ?? '');
@@ -67,7 +68,7 @@ export function CardFace({
           intro={video}
           fallbackPhoto={card.photos[0]}
           shouldLoad={videoMode !== 'poster'}
-          isPlaying={videoMode === 'play' && playback.isPlaying}
+          isPlaying={isActive && playback.isPlaying}
           isMuted={playback.isMuted}
           hasFailed={playback.hasFailed}
           onProgress={(update) => {
@@ -82,7 +83,7 @@ export function CardFace({
         />
       )}
       <LinearGradient colors={SCRIM_COLORS} style={styles.scrim} />
-      {videoMode === 'play' && <CardPlaybackControls playback={playback} canPress={canPress} />}
+      <CardPlaybackControls playback={playback} isFocusable={isActive} canPress={canPress} />
       {!playback.hasFailed && <ProgressLine progress={progress} />}
 
       <View style={styles.footer}>
@@ -94,7 +95,7 @@ export function CardFace({
           {onOpenProfile ? (
             <Touchable
               aria-label={`${card.displayName}, ${card.age}. ${formatDistanceAndIntent(card)}. Open profile`}
-              tabIndex={videoMode === 'play' ? 0 : -1}
+              tabIndex={isActive ? 0 : -1}
               onPress={() => {
                 if (canPress()) onOpenProfile();
               }}

@@ -12,11 +12,12 @@ function getTapAction(playback: PlaybackState): { icon: IconName; label: string;
 
 interface CardPlaybackControlsProps {
   playback: PlaybackState;
+  isFocusable: boolean;
   canPress: () => boolean;
 }
 
 /** Makes the whole video one button, which toggles the sound once the intro is playing. */
-export function CardPlaybackControls({ playback, canPress }: CardPlaybackControlsProps) {
+export function CardPlaybackControls({ playback, isFocusable, canPress }: CardPlaybackControlsProps) {
   const { icon, label, onPress } = getTapAction(playback);
   const hasPauseButton = !playback.isAutoplayEnabled && !playback.isPaused && !playback.hasFailed;
   return (
@@ -24,6 +25,7 @@ export function CardPlaybackControls({ playback, canPress }: CardPlaybackControl
       <Pressable
         role="button"
         aria-label={label}
+        tabIndex={isFocusable ? 0 : -1}
         onPress={() => {
           if (canPress()) onPress();
         }}

@@ -11,7 +11,7 @@ export function Deck() {
   const exitingSwipe = useExitingSwipe();
   const [{ width }, onLayout] = useLayoutSize();
   return (
-    <View onLayout={onLayout} className="mx-4 mb-3 flex-1">
+    <View testID="deck" onLayout={onLayout} className="mx-4 mb-3 flex-1">
       {cards.length === 0 && <EmptyDeck />}
       {width > 0 && <CardStack cards={cards} exitingSwipe={exitingSwipe} cardWidth={width} />}
     </View>

@@ -1,9 +1,13 @@
 import type { Preferences } from '@second-take/contract';
 import { useEffect, type ComponentProps } from 'react';
+import { View } from 'react-native';
 import { Button, EmptyState } from '@/components/ui';
+import { useRewind } from '@/hooks/discover/useRewind';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useMe } from '@/hooks/useMe';
+import { selectLastSwipe } from '@/store/deck/slice';
+import { useAppSelector } from '@/store/hooks';
 import { useSetPreferencesMutation } from '@/store/me/api';
 import { formatAgeRange, widenAgeRange, widenDistance } from '@/utils/preferences';
 
@@ -22,6 +26,8 @@ export function NoCandidates({ onReload }: { onReload: () => void }) {
   const { preferences, profile } = useMe();
   const widerDistance = widenDistance(preferences);
   const widerAgeRange = widenAgeRange(preferences);
+  const canRewind = useAppSelector(selectLastSwipe)?.action === 'pass';
+  const rewindPass = useRewind();
   useEffect(() => navigation.addListener('focus', onReload), [navigation, onReload]);
 
   return (
@@ -45,7 +51,19 @@ export function NoCandidates({ onReload }: { onReload: () => void }) {
           preferences={widerAgeRange}
         />
       )}
-      <Button variant="plain" icon="refresh" label="Check again" onPress={onReload} />
+      <View className="flex-row flex-wrap justify-center">
+        {canRewind && (
+          <Button
+            compact
+            variant="plain"
+            icon="arrow-undo"
+            iconTone="plus"
+            label="Rewind"
+            onPress={rewindPass}
+          />
+        )}
+        <Button compact variant="plain" icon="refresh" label="Check again" onPress={onReload} />
+      </View>
     </EmptyState>
   );
 }

@@ -1,18 +1,11 @@
-import { LIVE_REQUIREMENTS, type LiveRequirement } from '@second-take/contract';
 import { Button, EmptyState } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useMe } from '@/hooks/useMe';
 import { useUpdateSettingsMutation } from '@/store/me/api';
 import type { BrowsingRestriction } from '@/utils/browsing';
+import { describeMissingRequirements } from '@/utils/liveStatus';
 import { DeckMessage } from './DeckMessage';
-
-const REQUIREMENT_ACTIONS = {
-  about: { label: 'Add my details', route: 'EditAbout' },
-  photo: { label: 'Add a photo', route: 'EditPhotos' },
-  video: { label: 'Add an intro', route: 'EditIntro' },
-  location: { label: 'Set my location', route: 'Location' },
-} as const satisfies Record<LiveRequirement, object>;
 
 function UnderageHoldState() {
   const { supportEmail } = useMe();
@@ -43,25 +36,12 @@ function PausedState() {
 
 function NotLiveState() {
   const navigation = useAppNavigation();
-  const { missing } = useMe();
-  const missingText = missing.map((requirement) => LIVE_REQUIREMENTS[requirement]).join(' and ');
+  const [firstMissing] = describeMissingRequirements(useMe());
+  if (!firstMissing) return null;
+  const { title, message, remedy } = firstMissing;
   return (
-    <EmptyState
-      icon="eye-off"
-      title="Your profile isn’t live"
-      message={`Add ${missingText} to be seen and to browse again.`}
-    >
-      {missing.map((requirement, index) => {
-        const { label, route } = REQUIREMENT_ACTIONS[requirement];
-        return (
-          <Button
-            key={requirement}
-            variant={index === 0 ? 'primary' : 'secondary'}
-            label={label}
-            onPress={() => navigation.navigate(route)}
-          />
-        );
-      })}
+    <EmptyState icon="eye-off" title={title} message={message}>
+      <Button label={remedy.label} onPress={() => navigation.navigate(remedy.route)} />
     </EmptyState>
   );
 }

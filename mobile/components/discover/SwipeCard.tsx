@@ -1,6 +1,6 @@
 import type { SwipeAction, Card } from '@second-take/contract';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   interpolate,
@@ -70,6 +70,9 @@ export const SwipeCard = memo(function SwipeCard({
     };
   });
 
+  // A drag that starts on a control moves it with the finger, so its release must not count as a press.
+  const canPress = () => isTop && isAtRest();
+
   function handleVideoError() {
     onBuffered(card.userId);
     // The link may have expired, or the member may no longer be visible. A recheck resolves both.
@@ -86,12 +89,8 @@ export const SwipeCard = memo(function SwipeCard({
           card={card}
           myInterestIds={myInterestIds}
           videoMode={videoMode}
-          actions={
-            <View className="w-[56px]">
-              {(isTop || exitAction) && <CardActions canPress={isAtRest} onSwipe={onSwipe} />}
-            </View>
-          }
-          canPress={isAtRest}
+          actions={<CardActions isFocusable={isTop} canPress={canPress} onSwipe={onSwipe} />}
+          canPress={canPress}
           onOpenProfile={() => navigation.navigate('ProfileDetail', { userId: card.userId, from: 'deck' })}
           onProgress={(progress) => {
             if (hasBufferHeadroom(progress, card.video?.durationSec ?? 0)) onBuffered(card.userId);

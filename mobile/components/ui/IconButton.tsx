@@ -22,6 +22,7 @@ interface IconButtonProps {
   size?: number;
   tone?: ColorName;
   disabled?: boolean;
+  tabIndex?: 0 | -1;
   className?: string;
 }
 

@@ -24,6 +24,7 @@ export function createFakeDevice({ signedIn = false } = {}) {
     storage: createMemoryStore(),
     secureStorage: createMemoryStore(signedIn ? { 'second-take.tokens': tokens } : {}),
     reminders: createFakeReminders(),
+    resetMediaCache: async () => undefined,
     subscribeToNetwork(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

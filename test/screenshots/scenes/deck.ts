@@ -98,7 +98,7 @@ export default {
 
     await db.updateTable('media').set({ status: 'hidden' }).where('id', '=', viewer.videoId).execute();
     await page.reload();
-    await expect(getButton(page, 'Add an intro')).toBeVisible();
+    await expect(getButton(page, 'Add a new intro')).toBeVisible();
     await captureState(page, '15-not-live');
 
     await viewer.api.updateSettings({ body: { paused: true } });

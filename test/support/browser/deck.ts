@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 const DRAG_START = { x: 180, y: 280 };
-const DRAG_STEP_COUNT = 8;
+const DRAG_STEP_COUNT = 5;
 
 /** The name panel of the top card. Cards under it are hidden from the accessibility tree. */
 export const getTopCard = (page: Page, displayName = '.+') =>
