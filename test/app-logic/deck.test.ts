@@ -56,7 +56,7 @@ describe('cached cards', () => {
     expect(deck.getCardIds()).toEqual(['m0', 'm2']);
   });
 
-  test('a member who blocks me is removed on deck.stale', async () => {
+  test('a member blocked on another device is removed on deck.stale', async () => {
     const { server, deck } = await setUpDeck(2);
     server.removeCandidate('m0');
     deck.dispatch(serverEventReceived({ type: 'deck.stale' }));

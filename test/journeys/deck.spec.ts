@@ -82,7 +82,7 @@ test('a card that is blocked in mid-drag does not pass its swipe to the next', a
   const displayName = await getTopCardName(page);
 
   await dragCard(page, 170);
-  await candidates.get(displayName).api.block({ body: { userId: viewer.id } });
+  await viewer.api.block({ body: { userId: candidates.get(displayName).id } });
   await expect(getTopCard(page, displayName)).toBeHidden();
   await page.mouse.up();
 

@@ -6,7 +6,7 @@ import type { PlayableIntro } from '@/utils/cards';
 export const PROGRESS_INTERVAL_SEC = 0.25;
 
 // A paused player buffers only enough to start at once, which leaves the bandwidth to the playing one.
-const FORWARD_BUFFER_SEC = { playing: 20, paused: 4 };
+const FORWARD_BUFFER_SEC = { playing: 20, paused: 3 };
 
 export type PlaybackProgress = Pick<TimeUpdateEventPayload, 'currentTime' | 'bufferedPosition'>;
 
