@@ -1,6 +1,9 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import type { CameraProps } from '@/services/capture/types';
 
+// Crops a landscape webcam, so that the recording matches the viewfinder.
+const PORTRAIT_FRAME = { width: 404, height: 720 };
+
 const stopStream = (stream: MediaStream) => stream.getTracks().forEach((track) => track.stop());
 
 /** expo-camera cannot record in a browser, so this stand-in uses MediaRecorder. */
@@ -11,13 +14,15 @@ export function BrowserCamera({ ref, facing, onReady, onError }: CameraProps) {
 
   useEffect(() => {
     const facingMode = facing === 'front' ? 'user' : 'environment';
-    const pendingStream = navigator.mediaDevices.getUserMedia({ audio: true, video: { facingMode } }).then(
-      (stream) => {
-        if (videoRef.current) videoRef.current.srcObject = stream;
-        return stream;
-      },
-      () => reportError(),
-    );
+    const pendingStream = navigator.mediaDevices
+      .getUserMedia({ audio: true, video: { facingMode, ...PORTRAIT_FRAME } })
+      .then(
+        (stream) => {
+          if (videoRef.current) videoRef.current.srcObject = stream;
+          return stream;
+        },
+        () => reportError(),
+      );
     return () => void pendingStream.then((stream) => stream && stopStream(stream));
   }, [facing]);
 

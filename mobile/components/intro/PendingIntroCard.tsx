@@ -6,11 +6,11 @@ import { useUploadLabel } from '@/hooks/profile/useUploadLabel';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { MediaItem } from '@/store/uploads/selectors';
 import { getUploadProgress, isUploadActive } from '@/store/uploads/transitions';
-import type { UploadState } from '@/store/uploads/types';
 
-function getDetail(state: UploadState, hasPublishedIntro: boolean): string {
+function getDetail({ state, imageUri }: MediaItem, hasPublishedIntro: boolean): string {
   if (state.status === 'failed') return state.message;
   if (state.status === 'ready') return 'Nobody sees it until you say so.';
+  if (!imageUri) return 'It can’t play here yet, so you’ll preview it once it’s ready.';
   return hasPublishedIntro
     ? 'Your current intro stays until this one is ready.'
     : 'Carry on while this finishes.';
@@ -41,7 +41,7 @@ export function PendingIntroCard({
             {label}
           </Text>
           <Text variant="small" tone="muted">
-            {getDetail(state, hasPublishedIntro)}
+            {getDetail(item, hasPublishedIntro)}
           </Text>
         </View>
         {isActive && <ProgressBar label="Intro upload" value={getUploadProgress(state)} />}

@@ -157,7 +157,7 @@ export default {
     await expect(getHeading(page, 'No connection')).toBeVisible();
     await captureState(page, '24-location-offline');
     await harness.setOffline(page, false);
-    await expect(getButton(page, /^Porto/)).toBeVisible();
+    await getButton(page, /^Porto/).click();
 
     await getButton(page, 'Continue').click();
     await expect(getButton(page, 'Go live')).toBeVisible();
