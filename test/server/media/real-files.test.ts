@@ -1,4 +1,5 @@
 import { readdirSync } from 'node:fs';
+import { readFile, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { LIMITS, type MediaKind } from '@second-take/contract';
 import sharp from 'sharp';
@@ -102,6 +103,18 @@ describe.skipIf(!REAL_MEDIA_DIR)('real files', { timeout: 600_000 }, () => {
     test('has no metadata', async () => {
       expect(await listImageMetadata(image)).toEqual([]);
     });
+  });
+
+  test.each(listSamples('photos'))('the first tenth of $name is reported as damaged', async ({ path }) => {
+    const bytes = await readFile(path);
+    const truncatedPath = join(tempDirectory, 'truncated');
+    await writeFile(truncatedPath, bytes.subarray(0, bytes.length / 10));
+    const request = uploadAndWait(server, await addMember(server), truncatedPath, { kind: 'photo' });
+    const refusal = await request.then(
+      ({ failure }) => failure,
+      (error) => error,
+    );
+    expect(refusal?.message).toContain('damaged or incomplete');
   });
 
   test('at most one face in faces/ is missed', async () => {

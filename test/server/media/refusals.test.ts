@@ -161,7 +161,6 @@ describe('content', () => {
   });
 
   test.each([
-    ['MP4 with its index first', () => clipFile(30)],
     ['MOV with its index last', () => createPatternClip()],
     ['WebM', () => createPatternClip(BROWSER_WEBM)],
     ['fragmented MP4', () => createPatternClip(BROWSER_MP4)],
@@ -182,12 +181,15 @@ describe('content', () => {
     },
   );
 
-  test('a truncated HEIC is reported as damaged', async () => {
-    const { message } = await uploadUnusableFile(
-      'photo',
-      await truncatedFile(await createPatternHeic(), 0.99),
-    );
-    expect(message).toContain('damaged or incomplete');
+  test.each([
+    ['HEIC', createPatternHeic],
+    ['MP4 with its index first', () => clipFile(30)],
+  ])('a %s without its last bytes is refused during the request', async (name, createFile) => {
+    const path = await truncatedFile(await createFile(), 0.999);
+    expect(await uploadUnusableFile(name === 'HEIC' ? 'photo' : 'video', path)).toMatchObject({
+      status: 422,
+      message: expect.stringContaining('damaged or incomplete'),
+    });
   });
 });
 

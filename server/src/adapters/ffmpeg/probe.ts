@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isMediaDataTruncated } from '../iso-boxes';
 import { createRefusal } from '../refusals';
 import { kindBySignature } from '../signature';
 import { buildProbeArguments } from './arguments';
@@ -43,6 +44,7 @@ type Stream = Report['streams'][number];
 
 async function probe(file: string, depth: 'headers' | 'packets') {
   if ((await kindBySignature(file)) !== 'video') throw createRefusal('not_a_video');
+  if (await isMediaDataTruncated(file)) throw createRefusal('damaged');
   const { output, log } = await runTool('ffprobe', buildProbeArguments(file, depth));
   if (log.includes(PIXEL_LIMIT_ERROR)) throw createRefusal('over_4k');
   if (CUT_SHORT.test(log)) throw createRefusal('damaged');

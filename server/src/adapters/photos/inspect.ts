@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { isMediaDataTruncated } from '../iso-boxes';
 import { createRefusal } from '../refusals';
 import { kindBySignature } from '../signature';
 
@@ -14,6 +15,7 @@ export function refuseAsDamaged(cause?: unknown): never {
 
 export async function inspectPhoto(file: string): Promise<{ isHeic: boolean; profile?: Buffer }> {
   if ((await kindBySignature(file)) !== 'photo') throw createRefusal('not_a_photo');
+  if (await isMediaDataTruncated(file)) throw createRefusal('damaged');
   const header = await sharp(file, { limitInputPixels: false, failOn: 'error' })
     .metadata()
     .catch(refuseAsDamaged);

@@ -20,7 +20,7 @@ interface TaskRequest {
 export interface TaskResponse {
   id: number;
   value?: unknown;
-  /** The thrown error with its stack and cause, as text. */
+  /** The thrown error as text, or its cause when `failure` is set. */
   error?: string;
   /** Set when the error was an `UnusableMedia`. */
   failure?: MediaFailure;
@@ -30,7 +30,8 @@ async function runTask({ id, name, args }: TaskRequest): Promise<TaskResponse> {
   try {
     return { id, value: await (tasks[name] as (...args: unknown[]) => Promise<unknown>)(...args) };
   } catch (error) {
-    return { id, error: inspect(error), failure: error instanceof UnusableMedia ? error.failure : undefined };
+    if (!(error instanceof UnusableMedia)) return { id, error: inspect(error) };
+    return { id, failure: error.failure, error: error.cause ? inspect(error.cause) : undefined };
   }
 }
 
