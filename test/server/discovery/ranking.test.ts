@@ -1,6 +1,12 @@
 import { LIMITS } from '@second-take/contract';
 import fc from 'fast-check';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import {
+  buildScoreExpression,
+  selectEligibleCandidates,
+} from '../../../server/src/features/discovery/ranking';
+import { loadSearcher } from '../../../server/src/features/discovery/searcher';
 import { earlier, later, MINUTE } from '../../../server/src/platform/time';
 import { appStore } from '../../support/app-store';
 import { addMember } from '../../support/members';
@@ -78,10 +84,10 @@ const CHANGES = {
   async receiveRatings({ member, others, answers }) {
     for (const [index, other] of others.entries()) await addRating(server, other, member, answers[index]);
   },
-  editRatings: ({ member, answers }) =>
+  editRatings: ({ member }) =>
     server.db
       .updateTable('dateRatings')
-      .set({ answer: answers[0] })
+      .set({ answer: sql`case answer when 'yes' then 'no' else 'yes' end` })
       .where('raterId', '=', member.id)
       .execute(),
   advanceClock({ minutes }) {
@@ -123,6 +129,16 @@ async function resetPopulation(population) {
   );
 }
 
+/** Catches an error that is too small to reorder a deck. The SQL score may differ by a constant only. */
+async function assertScoresMatch(viewer, expectedScoreById) {
+  const searcher = await loadSearcher(server.ctx, viewer);
+  const { rows } = await sql`
+    select user_id, ${buildScoreExpression(searcher)} as score
+    from (${selectEligibleCandidates(searcher)}) eligible`.execute(server.db);
+  const offsets = rows.map(({ userId, score }) => score - expectedScoreById.get(userId));
+  expect(offsets).toEqual(Array(expectedScoreById.size).fill(expect.closeTo(offsets[0] ?? 0, 6)));
+}
+
 async function assertDeckMatchesReference(viewer) {
   const state = { ...(await loadSourceRows(server)), swipes, now };
   const me = state.members.find(({ id }) => id === viewer.id);
@@ -133,6 +149,7 @@ async function assertDeckMatchesReference(viewer) {
   const candidates = state.members.filter((other) => isCandidate(state, me, other));
   const scoreById = new Map(candidates.map((other) => [other.id, computeScore(state, me, other)]));
   const bestScores = [...scoreById.values()].sort((one, other) => other - one).slice(0, LIMITS.deckPage);
+  await assertScoresMatch(viewer, scoreById);
 
   // Scores are compared instead of ids, because rounding may order two equal scores either way.
   const { items } = await viewer.api.discover();
