@@ -2,13 +2,18 @@ import type { Match } from '@second-take/contract';
 import { View } from 'react-native';
 import { Photo, Pill, Text, Touchable } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useNow } from '@/hooks/useNow';
 import { isolateBidiText } from '@/utils/text';
-import { formatDuration } from '@/utils/time';
+import { formatDay, formatDuration } from '@/utils/time';
 
 /** Shown above the first message, and as the empty state. */
-export function ConversationStart({ match }: { match: Match }) {
+export function ConversationStart({ match, isEmpty }: { match: Match; isEmpty: boolean }) {
   const navigation = useAppNavigation();
+  const now = useNow();
   const { userId, displayName, photos, video } = match.profile;
+  const openerHint = video?.prompt
+    ? `Ask about their intro: “${video.prompt}”`
+    : 'A question about their profile is a good start.';
   return (
     <View className="items-center gap-1.5 px-4 pb-2 pt-6">
       <Touchable
@@ -28,9 +33,7 @@ export function ConversationStart({ match }: { match: Match }) {
         You matched with {isolateBidiText(displayName)}
       </Text>
       <Text variant="small" tone="muted" centered>
-        {video?.prompt
-          ? `Ask about their intro: “${video.prompt}”`
-          : 'A question about their profile is a good start.'}
+        {isEmpty ? openerHint : formatDay(match.createdAt, now)}
       </Text>
     </View>
   );

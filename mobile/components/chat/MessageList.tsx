@@ -90,7 +90,7 @@ export function MessageList({ match, conversation, listRef }: MessageListProps) 
           hasOlder ? (
             <OlderMessagesStatus hasFailed={hasFailed} onRetry={loadOlder} />
           ) : (
-            <ConversationStart match={match} />
+            <ConversationStart match={match} isEmpty={items.length === 0} />
           )
         }
       />

@@ -52,8 +52,7 @@ function DeliveryStatus({ status }: { status: keyof typeof DELIVERY_LABELS }) {
 
 function UnsentMessage(message: MessageRowProps) {
   const dispatch = useAppDispatch();
-  const reason = message.status === 'rejected' ? message.failureMessage : 'Not sent.';
-  useAnnouncement(reason);
+  useAnnouncement('Message not sent');
   return (
     <View className="flex-row items-start gap-1.5 pt-1.5">
       <Touchable className="flex-1 gap-1.5" onPress={() => dispatch(entryRetried(message.id))}>
@@ -61,9 +60,14 @@ function UnsentMessage(message: MessageRowProps) {
         <View className="flex-row items-center justify-end gap-1 pr-1">
           <Icon name="alert-circle" size={14} tone="error" />
           <Text variant="caption" weight="medium" tone="error" className="shrink">
-            {reason} Tap to retry
+            Not sent. Tap to retry
           </Text>
         </View>
+        {message.status === 'rejected' && (
+          <Text variant="caption" tone="muted" className="-mt-1 self-end pb-1 pr-1">
+            {message.failureMessage}
+          </Text>
+        )}
       </Touchable>
       <IconButton
         variant="plain"

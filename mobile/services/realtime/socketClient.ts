@@ -17,9 +17,9 @@ export function createSocketClient(transport: SocketTransport): Realtime {
 
   function openConnection() {
     const session = currentSession;
-    if (!session || connection) return;
+    const accessToken = session?.getAccessToken();
+    if (!session || !accessToken || connection) return;
     clearTimeout(reconnectTimer);
-    const accessToken = session.getAccessToken();
     const startedAt = Date.now();
     connection = openMonitoredConnection(transport, {
       apiUrl: session.apiUrl,

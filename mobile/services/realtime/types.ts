@@ -22,7 +22,8 @@ export type SocketTransport = (options: ConnectionOptions) => SocketConnection;
 
 export interface SocketSession {
   apiUrl: string;
-  getAccessToken: () => string;
+  /** Returns undefined after sign-out, which stops reconnection. */
+  getAccessToken: () => string | undefined;
   refreshAccessToken: (rejectedToken: string) => Promise<unknown>;
   /** Makes an authenticated HTTP request, which refreshes an expired token or ends a revoked session. */
   verifyAccess: () => Promise<unknown>;

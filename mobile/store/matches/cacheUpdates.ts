@@ -10,13 +10,13 @@ type Filter = typeof CONVERSATIONS_FILTER | typeof NEW_MATCHES_FILTER;
 
 export const refetchMatchLists = () => matchesApi.util.invalidateTags([MATCH_LIST_TAG]);
 
-const updateList =
-  (filter: Filter, updatePages: (pages: Page[]) => void): AppThunk<void> =>
-  (dispatch, getState) => {
-    dispatch(matchesApi.util.updateQueryData('listMatches', filter, ({ pages }) => updatePages(pages)));
-    // A pending response may predate this update, and would overwrite it.
-    if (selectIsFetchingMatches(getState())) dispatch(refetchMatchLists());
-  };
+/** A pending response may predate a socket event, and would overwrite the update for that event. */
+export const refetchPendingMatchLists = (): AppThunk<void> => (dispatch, getState) => {
+  if (selectIsFetchingMatches(getState())) dispatch(refetchMatchLists());
+};
+
+const updateList = (filter: Filter, updatePages: (pages: Page[]) => void) =>
+  matchesApi.util.updateQueryData('listMatches', filter, ({ pages }) => updatePages(pages));
 
 function addToUnreadTotal([firstPage]: Page[], count: number) {
   if (firstPage) firstPage.unreadTotal = Math.max(0, firstPage.unreadTotal + count);
@@ -34,11 +34,18 @@ function removeFromPages(pages: Page[], matchId: string) {
 const findByConversation = (state: RootState, conversationId: string) =>
   selectListedMatches(state).find((match) => match.conversationId === conversationId);
 
-export const removeListedMatch =
+export const removeCachedMatch =
   (matchId: string): AppThunk<void> =>
   (dispatch) => {
     dispatch(updateList(CONVERSATIONS_FILTER, (pages) => removeFromPages(pages, matchId)));
     dispatch(updateList(NEW_MATCHES_FILTER, (pages) => removeFromPages(pages, matchId)));
+    // Screens that outlive the match, such as Rate Your Date, still show its profile.
+    dispatch(
+      matchesApi.util.updateQueryData('getMatch', { params: { id: matchId } }, (match) => ({
+        ...match,
+        lastMessage: null,
+      })),
+    );
   };
 
 /** Moves the conversation of `message` to the top. Refetches if it is not loaded, or a message was missed. */

@@ -1,15 +1,26 @@
+import { isAnyOf } from '@reduxjs/toolkit';
 import { conversationRead, messageReceived } from '@/store/chat/slice';
 import { isServerEvent, memberBlocked, reconnected } from '@/store/events';
 import type { RegisterListeners } from '@/store/types';
 import { matchesApi } from './api';
-import { applyLastMessage, applyReadCursor, refetchMatchLists, removeListedMatch } from './cacheUpdates';
+import {
+  applyLastMessage,
+  applyReadCursor,
+  refetchMatchLists,
+  refetchPendingMatchLists,
+  removeCachedMatch,
+} from './cacheUpdates';
 import { matchEnded } from './events';
 import { selectListedMatches } from './selectors';
 
 const registerListUpdates: RegisterListeners = (startListening) => {
   startListening({
-    predicate: (action) => reconnected.match(action) || isServerEvent('match.new')(action),
+    matcher: isAnyOf(reconnected, isServerEvent('match.new')),
     effect: (_, { dispatch }) => void dispatch(refetchMatchLists()),
+  });
+  startListening({
+    matcher: isAnyOf(messageReceived, matchEnded, isServerEvent('conversation.read')),
+    effect: (_, { dispatch }) => dispatch(refetchPendingMatchLists()),
   });
   startListening({
     actionCreator: messageReceived,
@@ -21,7 +32,7 @@ const registerListUpdates: RegisterListeners = (startListening) => {
   });
   startListening({
     actionCreator: matchEnded,
-    effect: ({ payload }, { dispatch }) => dispatch(removeListedMatch(payload.matchId)),
+    effect: ({ payload }, { dispatch }) => dispatch(removeCachedMatch(payload.matchId)),
   });
 };
 
