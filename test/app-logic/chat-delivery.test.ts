@@ -117,6 +117,17 @@ describe('message outbox', () => {
     expect(getBodies(backend.maya.messages)).toEqual(['Accepted']);
   });
 
+  test('messages for a match that ended during an outage leave the outbox', async () => {
+    const { backend, sendMessage, getQueuedMessages } = await startChatApp();
+    backend.sendErrors.push({ code: 'not_found', message: 'Not found.' });
+
+    sendMessage(backend.maya, 'First');
+    sendMessage(backend.maya, 'Second');
+    await advanceTime();
+
+    expect(getQueuedMessages()).toEqual([]);
+  });
+
   test('rate limiting delays a message without failing it', async () => {
     const { backend, sendMessage } = await startChatApp();
     backend.sendErrors.push(...Array(8).fill(RATE_LIMIT_ERROR));

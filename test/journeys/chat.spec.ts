@@ -87,3 +87,16 @@ test('unmatching removes the chat for both members', async ({ harness }) => {
   await expect(page.getByText('No matches yet')).toBeVisible();
   expect((await ana.api.listMatches({ query: {} })).items).toEqual([]);
 });
+
+test('an opener from the Match Modal fills the composer', async ({ harness }) => {
+  const [maya, theo] = await Promise.all([harness.addDemoMember('Maya'), harness.addDemoMember('Theo')]);
+  await maya.api.swipe({ body: { toUserId: theo.id, action: 'like' } });
+  const page = await harness.openApp(theo);
+  await page.getByRole('button', { name: /^Like\b/ }).click();
+  const openerButton = page.getByRole('button', { name: /\?$/ }).first();
+  const expectedDraft = await openerButton.innerText();
+
+  await openerButton.click();
+
+  await expect(getComposer(page)).toHaveValue(expectedDraft);
+});

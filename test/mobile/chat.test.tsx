@@ -44,11 +44,29 @@ async function sendMessage(user, body) {
   await user.press(screen.getByLabelText('Send'));
 }
 
+test('older conversations are loaded in pages', async () => {
+  const [maya, noor] = createChatBackend().chats.map((chat) =>
+    toMatch({ ...chat, messages: [buildMessage(1)] }),
+  );
+  function listMatches({ query }) {
+    if (query.only === 'new') return { items: [], nextCursor: null, unreadTotal: 2 };
+    return query.cursor
+      ? { items: [noor], nextCursor: null, unreadTotal: 2 }
+      : { items: [maya], nextCursor: 'second-page', unreadTotal: 2 };
+  }
+  const { user } = await renderApp({ handlers: { listMatches } });
+  await user.press(await screen.findByLabelText('Chats, 2 unread'));
+
+  await user.press(await screen.findByRole('button', { name: 'Show older chats', busy: false }));
+
+  expect(await screen.findByText('Noor')).toBeOnTheScreen();
+});
+
 describe('composer', () => {
   test.each([
-    ['blank', ' \n '],
-    ['over-long', 'a'.repeat(1001)],
-  ])('a %s message is not sent, and stays in the composer', async (_, body) => {
+    ['a blank', ' \n '],
+    ['an over-long', 'a'.repeat(1001)],
+  ])('%s message is not sent, and stays in the composer', async (_, body) => {
     const { user } = await openMayaChat();
     await sendMessage(user, body);
     expect(screen.getByLabelText('Send')).toBeDisabled();
@@ -152,10 +170,7 @@ describe('notices', () => {
   });
 
   test('the notification that launched the app opens its chat', async () => {
-    const subscribeToTaps = (onTap) => {
-      onTap(buildNotice());
-      return () => undefined;
-    };
+    const subscribeToTaps = jest.fn().mockImplementationOnce((onTap) => onTap(buildNotice()));
     await renderChatApp({ notices: { ...createFakeNotices(), subscribeToTaps } });
     expect(await screen.findByLabelText('Maya: Hello')).toBeOnTheScreen();
   });

@@ -1,4 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
+import { messageOutbox } from '@/store/chat/outbox';
 import { conversationRead, messageReceived } from '@/store/chat/slice';
 import { isServerEvent, memberBlocked, reconnected } from '@/store/events';
 import type { RegisterListeners } from '@/store/types';
@@ -50,6 +51,14 @@ const registerMatchEndDetection: RegisterListeners = (startListening) => {
     matcher: matchesApi.endpoints.getMatch.matchRejected,
     effect({ meta, payload: failure }, { dispatch }) {
       if (failure?.code === 'not_found') dispatch(matchEnded({ matchId: meta.arg.originalArgs.params.id }));
+    },
+  });
+  startListening({
+    matcher: isServerEvent('message.ack'),
+    effect({ payload: ack }, { dispatch, getState }) {
+      if (ack.state !== 'failed' || ack.error.code !== 'not_found') return;
+      const entry = messageOutbox.selectEntries(getState()).find(({ id }) => id === ack.tempId);
+      if (entry) dispatch(matchEnded({ matchId: entry.payload.matchId }));
     },
   });
   startListening({
