@@ -1,14 +1,14 @@
+import { addListener } from '@reduxjs/toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { fetchOlderMessages } from '@/store/chat/history';
 import type { Conversation } from '@/store/chat/slice';
 import { hasOlderMessages } from '@/store/chat/timeline';
-import { selectIsOnline } from '@/store/connection/slice';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { reconnected } from '@/store/events';
+import { useAppStore } from '@/store/hooks';
 
 /** Loads the page before the cached messages. A failed request is retried after reconnecting. */
 export function useOlderMessages(conversation: Conversation) {
-  const dispatch = useAppDispatch();
-  const isOnline = useAppSelector(selectIsOnline);
+  const { dispatch } = useAppStore();
   const [status, setStatus] = useState<'idle' | 'loading' | 'failed'>('idle');
   const hasOlder = hasOlderMessages(conversation);
 
@@ -24,9 +24,10 @@ export function useOlderMessages(conversation: Conversation) {
   const retryFailedRequest = useEffectEvent(() => {
     if (status === 'failed') loadOlder();
   });
-  useEffect(() => {
-    if (isOnline) retryFailedRequest();
-  }, [isOnline]);
+  useEffect(
+    () => dispatch(addListener({ actionCreator: reconnected, effect: () => retryFailedRequest() })),
+    [dispatch],
+  );
 
   return { hasOlder, hasFailed: status === 'failed', loadOlder };
 }

@@ -87,8 +87,9 @@ export const registerChatListeners: RegisterListeners = (startListening) => {
 
   startListening({
     actionCreator: matchEnded,
-    effect({ payload: { matchId } }, { dispatch, getState }) {
-      for (const { id } of selectQueuedMessages(getState(), matchId)) dispatch(entryRemoved(id));
+    effect({ payload: { matchId } }, listener) {
+      for (const { id } of selectQueuedMessages(listener.getState(), matchId))
+        listener.dispatch(entryRemoved(id));
     },
   });
 };

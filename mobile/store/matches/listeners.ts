@@ -55,17 +55,17 @@ const registerMatchEndDetection: RegisterListeners = (startListening) => {
   });
   startListening({
     matcher: isServerEvent('message.ack'),
-    effect({ payload: ack }, { dispatch, getState }) {
+    effect({ payload: ack }, listener) {
       if (ack.state !== 'failed' || ack.error.code !== 'not_found') return;
-      const entry = messageOutbox.selectEntries(getState()).find(({ id }) => id === ack.tempId);
-      if (entry) dispatch(matchEnded({ matchId: entry.payload.matchId }));
+      const entry = messageOutbox.selectEntries(listener.getState()).find(({ id }) => id === ack.tempId);
+      if (entry) listener.dispatch(matchEnded({ matchId: entry.payload.matchId }));
     },
   });
   startListening({
     actionCreator: memberBlocked,
-    effect({ payload: { userId } }, { dispatch, getState }) {
-      const match = selectListedMatches(getState()).find(({ profile }) => profile.userId === userId);
-      if (match) dispatch(matchEnded({ matchId: match.id }));
+    effect({ payload: { userId } }, listener) {
+      const match = selectListedMatches(listener.getState()).find(({ profile }) => profile.userId === userId);
+      if (match) listener.dispatch(matchEnded({ matchId: match.id }));
     },
   });
 };

@@ -9,25 +9,31 @@ import { markNoticesSeen } from './thunks';
 export const registerNoticesListeners: RegisterListeners = (startListening) => {
   startListening({
     actionCreator: conversationOpened,
-    async effect({ payload: match }, { dispatch, getState, extra }) {
-      dispatch(markNoticesSeen(selectBanners(getState()).filter((notice) => isAboutChat(notice, match.id))));
-      await extra.services.notices.dismissNotifications(match.id);
+    async effect({ payload: match }, listener) {
+      listener.dispatch(
+        markNoticesSeen(selectBanners(listener.getState()).filter((notice) => isAboutChat(notice, match.id))),
+      );
+      await listener.extra.services.notices.dismissNotifications(match.id);
     },
   });
 
   startListening({
     actionCreator: matchEnded,
-    async effect({ payload: { matchId } }, { dispatch, getState, extra }) {
-      dispatch(markNoticesSeen(selectBanners(getState()).filter((notice) => notice.matchId === matchId)));
-      await extra.services.notices.dismissNotifications(matchId);
+    async effect({ payload: { matchId } }, listener) {
+      listener.dispatch(
+        markNoticesSeen(selectBanners(listener.getState()).filter((notice) => notice.matchId === matchId)),
+      );
+      await listener.extra.services.notices.dismissNotifications(matchId);
     },
   });
 
   // A view notice has no user id, so any of them may name the blocked member.
   startListening({
     actionCreator: memberBlocked,
-    effect(_, { dispatch, getState }) {
-      dispatch(markNoticesSeen(selectBanners(getState()).filter(({ kind }) => kind === 'view')));
+    effect(_, listener) {
+      listener.dispatch(
+        markNoticesSeen(selectBanners(listener.getState()).filter(({ kind }) => kind === 'view')),
+      );
     },
   });
 };
