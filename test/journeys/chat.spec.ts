@@ -1,4 +1,11 @@
-import { expectMessages, getBubble, getComposer, openChat, sendMessage } from '../support/browser/chat';
+import {
+  expectMessages,
+  getBubble,
+  getChatsTab,
+  getComposer,
+  openChat,
+  sendMessage,
+} from '../support/browser/chat';
 import { expect, test } from '../support/browser/fixtures';
 import { delayEndpoint } from '../support/browser/network';
 import { addReadMessages } from '../support/chat-history';
@@ -99,4 +106,22 @@ test('an opener from the Match Modal fills the composer', async ({ harness }) =>
   await openerButton.click();
 
   await expect(getComposer(page)).toHaveValue(expectedDraft);
+});
+
+test('a chat that was first opened offline loads its history after reconnecting', async ({ harness }) => {
+  const couple = await addCouple(harness.server);
+  await addReadMessages(harness.server, couple, [
+    [couple.ben, 'Hello'],
+    [couple.ana, 'Hi there'],
+  ]);
+  const page = await harness.openApp(couple.ben);
+  await getChatsTab(page).click();
+  await expect(page.getByText('Hi there')).toBeVisible();
+  await harness.setOffline(page, true);
+  await openChat(page, 'Ana Sofia');
+  await expect(page.getByText('Earlier messages didn’t load.')).toBeVisible();
+
+  await harness.setOffline(page, false);
+
+  await expectMessages(page, ['Hello', 'Hi there']);
 });
