@@ -2,6 +2,7 @@ import { expect, test } from '../support/browser/fixtures';
 import { delayEndpoint } from '../support/browser/network';
 import {
   chooseFromLibrary,
+  createUnplayableClip,
   getButton,
   openEditProfile,
   previewAndUseIntro,
