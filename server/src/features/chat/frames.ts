@@ -29,7 +29,7 @@ function toEvent(json: unknown): ClientEvent {
   throw new Refusal('invalid', issue.message, { field });
 }
 
-function act(ctx: Context, socket: MemberSocket, event: ClientEvent): Promise<void> | void {
+async function dispatchEvent(ctx: Context, socket: MemberSocket, event: ClientEvent): Promise<void> {
   switch (event.type) {
     case 'message.send':
       return sendMessage(ctx, socket, event);
@@ -39,7 +39,7 @@ function act(ctx: Context, socket: MemberSocket, event: ClientEvent): Promise<vo
     case 'read':
       return recordReceipt(ctx, socket, event);
     case 'ping':
-      return socket.send({ type: 'pong' });
+      socket.send({ type: 'pong' });
   }
 }
 
@@ -48,7 +48,7 @@ export async function handleFrame(ctx: Context, socket: MemberSocket, frame: str
   let json: unknown;
   try {
     json = parseJson(frame);
-    await act(ctx, socket, toEvent(json));
+    await dispatchEvent(ctx, socket, toEvent(json));
   } catch (err) {
     const error = err instanceof Refusal ? err.problem : OUR_FAULT;
     if (error === OUR_FAULT) ctx.log.error({ err, socketId: socket.id }, 'frame failed');

@@ -40,7 +40,7 @@ export async function serveSockets(
       handleProtocols: (offered) => offered.has('bearer') && 'bearer',
     },
     // These are a client's breaches of the protocol, which `ws` has already answered with a close code.
-    errorHandler: (err, _wire, request) => request.log.info({ err }, 'socket closed for a bad frame'),
+    errorHandler: (err, _webSocket, request) => request.log.info({ err }, 'socket closed for a bad frame'),
     async preClose() {
       http.websocketServer.close();
       await hub.drain();
@@ -63,13 +63,16 @@ export async function serveSockets(
     handler() {
       throw new Refusal('invalid', 'This address takes WebSocket connections only.');
     },
-    async wsHandler(wire, request) {
+    async wsHandler(webSocket, request) {
       const admission = admitted.get(request);
-      if (!admission) return wire.terminate();
+      if (!admission) {
+        webSocket.terminate();
+        return;
+      }
       admitted.delete(request);
-      const socket = new MemberSocket(wire, admission.caller, ctx.clock, handle);
+      const socket = new MemberSocket(webSocket, admission.caller, ctx.clock, handle);
       hub.add(socket);
-      wire.once('close', () => hub.remove(socket));
+      webSocket.once('close', () => hub.remove(socket));
       // A sign-out during the handshake found no socket to close.
       if (revocations !== admission.revocationsBefore) {
         await requireMember(request).catch((error: unknown) =>
