@@ -3,7 +3,7 @@ import { EventEmitter, once } from 'node:events';
 import fc from 'fast-check';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { UnusableMedia } from '../../../server/src/platform/media-ports';
-import { DAY } from '../../../server/src/platform/time';
+import { DAY, HOUR } from '../../../server/src/platform/time';
 import { fileOf } from '../../support/media-fixtures';
 import { addMember, type Member } from '../../support/members';
 import { serverForFile } from '../../support/server-for-file';
@@ -279,4 +279,30 @@ test.each<[string, (id: string) => Promise<unknown>]>([
 ])('%s another member’s media answers 404', async (_name, sendRequest) => {
   const { photoId } = await addMember(server);
   await expect(sendRequest(photoId)).rejects.toMatchObject({ status: 404 });
+});
+
+describe('scheduled clean-up', () => {
+  test('an upload that is still unprocessed after a day fails with a reason', async () => {
+    const member = await addMember(server);
+    const job = await startPausedJob(member);
+    server.clock.advance(DAY);
+    await server.runChores();
+    await job.resume();
+    expect((await processed(member, job.id)).failure.code).toBe('not_processed');
+  });
+
+  test('an original that was stored for a request that then failed is deleted', async () => {
+    const { mediaStore } = server.ctx;
+    const { save } = mediaStore;
+    const saveSpy = vi.spyOn(mediaStore, 'save').mockImplementationOnce(async (key, file) => {
+      await save(key, file);
+      throw new Error('Connection reset after the write');
+    });
+    await expect(addIntro(await addMember(server))).rejects.toMatchObject({ status: 503 });
+    const [key] = saveSpy.mock.calls[0];
+
+    server.clock.advance(HOUR);
+    await server.runChores();
+    expect(await mediaStore.sizeOf(key)).toBeNull();
+  });
 });
