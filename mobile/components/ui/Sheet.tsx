@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { Modal } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { Modal, Platform } from 'react-native';
 import { ThemeScope, useTheme } from '@/context/theme';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
@@ -7,14 +7,23 @@ interface SheetProps extends SheetPanelProps {
   open: boolean;
   /** Accessibility label. */
   label: string;
+  /** Called once the modal is dismissed. A native picker must not be presented before this. */
+  onClosed?: () => void;
 }
 
 /** iOS cannot present a modal while another is closing, so a multi-step sheet changes its `children`. */
-export function Sheet({ open, label, onClose, children }: SheetProps) {
+export function Sheet({ open, label, onClose, onClosed, children }: SheetProps) {
   const { scheme } = useTheme();
   // Retains the last children during the fade-out animation.
   const [content, setContent] = useState(children);
   if (open && content !== children) setContent(children);
+
+  // Android removes the modal immediately and never calls `onDismiss`.
+  const wasOpen = useRef(open);
+  useEffect(() => {
+    if (Platform.OS === 'android' && wasOpen.current && !open) onClosed?.();
+    wasOpen.current = open;
+  }, [open, onClosed]);
 
   return (
     <Modal
@@ -25,6 +34,7 @@ export function Sheet({ open, label, onClose, children }: SheetProps) {
       navigationBarTranslucent
       animationType="fade"
       onRequestClose={onClose}
+      onDismiss={onClosed}
     >
       <ThemeScope scheme={scheme} className={open ? 'flex-1' : 'pointer-events-none flex-1'}>
         <SheetPanel onClose={onClose}>{content}</SheetPanel>
