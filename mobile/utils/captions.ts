@@ -1,11 +1,21 @@
-const CUE_DURATION_SEC = 3;
+const MAX_CUE_DURATION_SEC = 2.5;
 
-// Up to 44 characters that end at a word boundary, or 22 in a script that is written without spaces.
-const CUE_PATTERN = /\S.{0,43}(?=\s|$)|\S{1,22}/gu;
+const REST_OF_LINE = /\S.{0,33}$/;
+const UP_TO_PUNCTUATION = /\S.{12,32}[,.!?;:](?=\s)/;
+const UP_TO_SPACE = /\S.{0,33}(?=\s)/;
+const UNSPACED_TEXT = /\S{1,16}/;
 
-/** Splits `caption` into subtitles short enough not to cover a face. */
+const CUE_PATTERN = new RegExp(
+  [REST_OF_LINE, UP_TO_PUNCTUATION, UP_TO_SPACE, UNSPACED_TEXT].map(({ source }) => source).join('|'),
+  'gmu',
+);
+
+/** Splits `caption` into subtitles of about one line, so that it does not cover a face. */
 export const splitIntoCues = (caption: string): string[] => caption.match(CUE_PATTERN) ?? [];
 
-/** The cues repeat for as long as the intro plays. */
-export const getCueIndex = (cueCount: number, positionSec: number): number =>
-  Math.floor(positionSec / CUE_DURATION_SEC) % Math.max(cueCount, 1);
+/** Every cue is shown within `durationSec`. The cues repeat when time remains. */
+export function getCueIndex(cueCount: number, positionSec: number, durationSec: number): number {
+  if (cueCount === 0) return 0;
+  const cueDurationSec = Math.min(MAX_CUE_DURATION_SEC, durationSec / cueCount);
+  return Math.floor(positionSec / cueDurationSec) % cueCount;
+}

@@ -32,10 +32,10 @@ test.each([
 );
 
 describe('captions', () => {
-  test('cues break between words', () => {
+  test('cues break at punctuation and at line ends', () => {
     expect(splitIntoCues('Climb until my arms give up, ramen I can barely lift,\nthen a film.')).toEqual([
-      'Climb until my arms give up, ramen I can',
-      'barely lift,',
+      'Climb until my arms give up,',
+      'ramen I can barely lift,',
       'then a film.',
     ]);
   });
@@ -47,8 +47,12 @@ describe('captions', () => {
     expect(cues.join('')).toBe(caption);
   });
 
-  test('cues advance every three seconds and repeat', () => {
-    expect([0, 2.9, 3, 6].map((positionSec) => getCueIndex(2, positionSec))).toEqual([0, 0, 1, 0]);
+  test('the last cue of a long caption is shown before a short intro ends', () => {
+    expect(getCueIndex(10, 14.5, 15)).toBe(9);
+  });
+
+  test('cues advance every 2.5 seconds and repeat', () => {
+    expect([0, 2.4, 2.5, 5].map((positionSec) => getCueIndex(2, positionSec, 20))).toEqual([0, 0, 1, 0]);
   });
 });
 

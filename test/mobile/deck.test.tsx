@@ -1,7 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
+import { Image } from 'expo-image';
+import { clearVideoCacheAsync } from 'expo-video';
 import { AppState } from 'react-native';
 import { ProfileDetailScreen } from '@/components/profileDetail/ProfileDetailScreen';
+import { resetDeviceMediaCache } from '@/services/mediaCache/device';
+import { devicePreferencesChanged } from '@/store/device/slice';
 import { buildCard, buildId, buildMatch, buildMe } from '../app-logic/support/builders';
 import { buildErrorReply } from './support/fakeServer';
 import { activePlayers } from './support/fakeVideo';
@@ -94,6 +98,14 @@ describe('playback', () => {
     expect(playingUrls).toEqual([]);
   });
 
+  test('the poster covers the player until its first frame is rendered', async () => {
+    await renderDeck();
+    const countImages = () => screen.UNSAFE_getAllByType(Image).length;
+    const initialCount = countImages();
+    act(() => screen.getByTestId('video-view', { includeHiddenElements: true }).props.onFirstFrameRender());
+    expect(countImages()).toBe(initialCount - 1);
+  });
+
   test('an expired link is renewed and played', async () => {
     const { cards } = await renderDeck();
     cards[0].video.url = getIntroUrl('renewed');
@@ -166,11 +178,24 @@ describe('Profile Detail', () => {
     expect(getPlayingUrls()).toEqual([]);
   });
 
+  test('nothing plays when autoplay is switched off', async () => {
+    const { store } = await renderProfile('deck');
+    act(() => void store.dispatch(devicePreferencesChanged({ autoplay: false })));
+    expect(getPlayingUrls()).toEqual([]);
+  });
+
   test('scrubbing seeks the player', async () => {
     await renderProfile('deck');
     fireEvent(screen.getByLabelText('Position in the intro'), 'valueChange', 12);
     expect(getPlayer('Maya').currentTime).toBe(12);
   });
+});
+
+test('resetting the media cache deletes photos and videos', async () => {
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+  await resetDeviceMediaCache();
+  expect(clearDiskCache).toHaveBeenCalled();
+  expect(clearVideoCacheAsync).toHaveBeenCalled();
 });
 
 describe('Preferences', () => {

@@ -73,7 +73,7 @@ export function CardFace({
           hasFailed={playback.hasFailed}
           onProgress={(update) => {
             updateProgressLine(update.currentTime / video.durationSec);
-            setCueIndex(getCueIndex(cues.length, update.currentTime));
+            setCueIndex(getCueIndex(cues.length, update.currentTime, video.durationSec));
             onProgress?.(update);
           }}
           onError={() => {

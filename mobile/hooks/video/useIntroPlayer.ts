@@ -1,6 +1,6 @@
-import { useEvent, useEventListener } from 'expo';
+import { useEventListener } from 'expo';
 import { useVideoPlayer, type TimeUpdateEventPayload, type VideoPlayer } from 'expo-video';
-import { useEffect, useLayoutEffect } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import type { PlayableIntro } from '@/utils/cards';
 
 export const PROGRESS_INTERVAL_SEC = 0.25;
@@ -42,6 +42,21 @@ function unloadPlayer(player: VideoPlayer) {
   player.replace(null, true);
 }
 
+/** Subscribes in a layout effect, because a cached video can finish loading before passive effects run. */
+function useLoadState(player: VideoPlayer) {
+  const [status, setStatus] = useState(() => player.status);
+  const [isSourceLoaded, setIsSourceLoaded] = useState(false);
+  useLayoutEffect(() => {
+    const subscriptions = [
+      player.addListener('statusChange', (event) => setStatus(event.status)),
+      player.addListener('sourceLoad', () => setIsSourceLoaded(true)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, [player]);
+  // On a slow connection, a paused iOS player can stay `loading` until playback is requested.
+  return { status, canPlay: isSourceLoaded || status === 'readyToPlay' };
+}
+
 /** A looping player for `url` that follows `isPlaying` and `isMuted`. */
 export function useIntroPlayer(
   { url, range }: PlayableIntro,
@@ -50,23 +65,25 @@ export function useIntroPlayer(
   const player = useVideoPlayer({ uri: url, useCaching: url.startsWith('http') }, (newPlayer) =>
     configurePlayer(newPlayer, false, isMuted),
   );
-  const { status } = useEvent(player, 'statusChange', { status: player.status });
+  const { status, canPlay } = useLoadState(player);
 
   useEventListener(player, 'timeUpdate', ({ currentTime, bufferedPosition }) => {
     if (range) seekIntoRange(player, range);
     onProgress({ currentTime: Math.max(0, currentTime - (range?.startSec ?? 0)), bufferedPosition });
   });
-  useEventListener(player, 'statusChange', (event) => {
-    if (event.status === 'error') onError();
-    if (event.status === 'readyToPlay' && range) seekIntoRange(player, range);
+
+  const handleStatus = useEffectEvent((newStatus: VideoPlayer['status']) => {
+    if (newStatus === 'error') onError();
+    if (newStatus === 'readyToPlay' && range) seekIntoRange(player, range);
   });
+  useEffect(() => handleStatus(status), [status]);
 
+  // Toggling the sound also resumes a player that the system paused, as when headphones are unplugged.
   useLayoutEffect(() => {
+    configurePlayer(player, isPlaying, isMuted);
     if (!isPlaying) player.pause();
-    else if (status === 'readyToPlay') player.play();
-  }, [player, isPlaying, status]);
-
-  useEffect(() => configurePlayer(player, isPlaying, isMuted), [player, isPlaying, isMuted]);
+    else if (canPlay) player.play();
+  }, [player, isPlaying, isMuted, canPlay]);
 
   // A layout effect is cleaned up before `useVideoPlayer` releases the player.
   useLayoutEffect(() => () => unloadPlayer(player), [player]);

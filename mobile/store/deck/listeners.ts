@@ -45,9 +45,9 @@ export const registerDeckListeners: RegisterListeners = (startListening) => {
   startListening({
     // Also dispatched at each launch without a session, which includes the first one.
     actionCreator: signedOut,
-    async effect(_, { delay, extra, getState }) {
-      await delay(PLAYER_RELEASE_DELAY_MS);
-      if (!selectIsSignedIn(getState())) await extra.services.resetMediaCache();
+    async effect(_, listener) {
+      await listener.delay(PLAYER_RELEASE_DELAY_MS);
+      if (!selectIsSignedIn(listener.getState())) await listener.extra.services.resetMediaCache();
     },
   });
 

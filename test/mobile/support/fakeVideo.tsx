@@ -44,4 +44,7 @@ export function useVideoPlayer(source, setUpPlayer) {
   return player;
 }
 
+export const clearVideoCacheAsync = jest.fn();
+export const setVideoCacheSizeAsync = jest.fn();
+
 export const VideoView = (props) => <View testID="video-view" {...props} />;

@@ -36,6 +36,23 @@ export default {
     await getButton(page, 'Like').click();
     await expect(getButton(page, 'Subscribe')).toBeVisible();
     await captureState(page, '05-out-of-likes');
+
+    await getButton(page, 'Not now').click();
+    await page.getByRole('tab', { name: 'Me' }).click();
+    const restoreEndpoint = await failEndpoint(page, 'getProfile');
+    const releaseRequests = await delayEndpoint(page, 'getProfile');
+    await getButton(page, 'Preview').click();
+    await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+    await captureState(page, '18-profile-loading');
+
+    releaseRequests();
+    await expect(getButton(page, 'Try again')).toBeVisible();
+    await captureState(page, '19-profile-error');
+
+    restoreEndpoint();
+    await getButton(page, 'Try again').click();
+    await expect(page.getByText('This is how other people see your profile.')).toBeVisible();
+    await captureState(page, '20-own-preview');
   },
 
   async 'long text, landscape video and failures'(harness, captureState) {
