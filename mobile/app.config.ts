@@ -10,11 +10,13 @@ const capturePermissions = {
   microphonePermission: 'Second Take uses your microphone so that people can hear your intro.',
 };
 
-/** The UI is English only. Without this, Android mirrors its layout under a right-to-left system language. */
-const withLeftToRightLayout = (config: ExpoConfig): ExpoConfig =>
+const withApplicationAttributes = (config: ExpoConfig): ExpoConfig =>
   withAndroidManifest(config, (manifestConfig) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
+    // The UI is English only. Without this, Android mirrors its layout under a right-to-left system language.
     application.$['android:supportsRtl'] = 'false';
+    // TAndroidLame, a dependency of react-native-compressor, sets both to `true`, which fails the manifest merge.
+    application.$['tools:replace'] = 'android:allowBackup,android:supportsRtl';
     return manifestConfig;
   });
 
@@ -70,7 +72,7 @@ const createBaseConfig = (imageDirectory: string): ExpoConfig => ({
 });
 
 export const createAppConfig = (imageDirectory: string): ExpoConfig =>
-  withLeftToRightLayout(createBaseConfig(imageDirectory));
+  withApplicationAttributes(createBaseConfig(imageDirectory));
 
 export default function createReleaseConfig(): ExpoConfig {
   const hasApiUrl = /^https?:\/\/\S+$/.test(process.env.EXPO_PUBLIC_API_URL ?? '');

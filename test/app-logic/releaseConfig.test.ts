@@ -61,6 +61,10 @@ describe('native configuration', () => {
   test.each(['android:allowBackup', 'android:supportsRtl'])('%s is disabled', (attribute) => {
     expect(manifest.application[0].$[attribute]).toBe('false');
   });
+
+  test.each(['android:allowBackup', 'android:supportsRtl'])('%s overrides library manifests', (attribute) => {
+    expect(manifest.application[0].$['tools:replace'].split(',')).toContain(attribute);
+  });
 });
 
 describe('a release build fails at build time', () => {
