@@ -11,7 +11,7 @@ import { moderationFlow, safetyFlow, suspendedFlow } from './flows/safety';
 import { deletionFlow, legalFlow, settingsFlow } from './flows/settings';
 import { setupFlow } from './flows/setup';
 import SessionLoading from './routes/SessionLoading';
-import { FADE_OPTIONS, Stack } from './stack';
+import { DEFAULT_SCREEN_OPTIONS, FADE_OPTIONS, Stack } from './stack';
 import { Tabs } from './Tabs';
 
 /** Registers only the screens of the current stage, so a stage change navigates automatically. */
@@ -19,7 +19,7 @@ export function RootNavigator() {
   const stage = useAppSelector(selectStage);
   const isModerator = useAppSelector((state) => selectMe(state)?.role === 'moderator');
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={DEFAULT_SCREEN_OPTIONS}>
       {stage === 'signedOut' && authFlow}
       {stage === 'loading' && (
         <Stack.Screen name="SessionLoading" component={SessionLoading} options={FADE_OPTIONS} />

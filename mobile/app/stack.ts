@@ -6,6 +6,12 @@ import type { Routes } from '@/constants/routes';
 
 export const Stack = createNativeStackNavigator<Routes>();
 
+export const DEFAULT_SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  // By default, iOS 26 starts the back gesture anywhere on the screen, which competes with sliders.
+  fullScreenGestureEnabled: false,
+};
+
 // Not `presentation: "modal"`: on iOS a native modal covers the retry banner, notices and toasts.
 export const SLIDE_UP_OPTIONS: NativeStackNavigationOptions = {
   animation: 'slide_from_bottom',

@@ -6,7 +6,7 @@ import EditIntro from '@/app/routes/EditIntro';
 import EditPhotos from '@/app/routes/EditPhotos';
 import GoLive from '@/app/routes/GoLive';
 import Location from '@/app/routes/Location';
-import { FADE_OPTIONS, Stack } from '@/app/stack';
+import { DEFAULT_SCREEN_OPTIONS, FADE_OPTIONS, Stack } from '@/app/stack';
 import type { SetupRoutes } from '@/constants/routes/profile';
 import { useSetupHistory } from '@/hooks/profile/useSetupHistory';
 
@@ -16,7 +16,7 @@ function SetupSteps() {
   const isHistoryRestored = useSetupHistory();
   if (!isHistoryRestored) return null;
   return (
-    <Steps.Navigator screenOptions={{ headerShown: false }}>
+    <Steps.Navigator screenOptions={DEFAULT_SCREEN_OPTIONS}>
       <Steps.Screen name="about" component={EditAbout} />
       <Steps.Screen name="photos" component={EditPhotos} />
       <Steps.Screen name="intro" component={EditIntro} />
