@@ -37,16 +37,26 @@ export function Button({
   compact,
   busy = false,
   disabled,
+  className,
   ...touchable
 }: ButtonProps) {
   const { colors } = useTheme();
   const { fill, tone } = VARIANTS[variant];
-  const containerClass = joinClasses(
-    'grow justify-center py-2',
-    compact ? 'min-h-11 px-3.5' : 'min-h-[58px] px-5',
-  );
-  const content = (
-    <>
+  // No child has `grow`: in a centred parent, Yoga would stretch the button to the parent's height.
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      disabled={busy || disabled}
+      onPress={() => onPress()}
+      className={joinClasses(
+        'justify-center py-2',
+        compact ? 'min-h-11 px-3.5' : 'min-h-[58px] px-5',
+        className,
+      )}
+      {...touchable}
+    >
+      {fill && <Squircle radius={compact ? 15 : 20} fill={fill} className="absolute inset-0" />}
       <View className={joinClasses('flex-row items-center justify-center gap-2', busy && 'opacity-0')}>
         {icon && <Icon name={icon} size={compact ? 16 : 20} tone={iconTone ?? tone} />}
         <Text variant={compact ? 'small' : 'strong'} weight="bold" tone={tone} centered className="shrink">
@@ -54,23 +64,6 @@ export function Button({
         </Text>
       </View>
       {busy && <ActivityIndicator aria-hidden color={colors[tone]} className="absolute inset-0" />}
-    </>
-  );
-  return (
-    <Touchable
-      aria-label={label}
-      aria-busy={busy}
-      disabled={busy || disabled}
-      onPress={() => onPress()}
-      {...touchable}
-    >
-      {fill ? (
-        <Squircle radius={compact ? 15 : 20} fill={fill} className={containerClass}>
-          {content}
-        </Squircle>
-      ) : (
-        <View className={containerClass}>{content}</View>
-      )}
     </Touchable>
   );
 }
