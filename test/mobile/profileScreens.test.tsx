@@ -16,6 +16,7 @@ import { buildErrorReply } from './support/fakeServer';
 import { activePlayers } from './support/fakeVideo';
 import { renderApp } from './support/renderApp';
 import { renderScreen } from './support/renderScreen';
+import { finishSheetDismissal } from './support/sheet';
 
 const findButton = (name) => screen.findByRole('button', { name });
 const advanceSeconds = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
@@ -145,6 +146,7 @@ describe('photos', () => {
     layOutGrid();
     await user.press(await findButton('Add photo 1'));
     await user.press(await findButton(/Choose from library/));
+    await finishSheetDismissal('Add photos');
   }
 
   test('a failed tile can be retried', async () => {

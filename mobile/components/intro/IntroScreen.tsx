@@ -52,7 +52,6 @@ export function IntroScreen() {
       help={`Your profile opens with ${LIMITS.introSeconds.min} to ${LIMITS.introSeconds.max} seconds of you.`}
       footer={
         <>
-          {' '}
           <View className="flex-row gap-2.5">
             <Button
               variant={canContinue || pendingIntro ? 'secondary' : 'primary'}

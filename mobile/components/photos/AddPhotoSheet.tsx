@@ -1,53 +1,36 @@
-import { DeviceRequestNotice } from '@/components/onboarding/DeviceRequestNotice';
+import { useState } from 'react';
 import { Menu, Sheet } from '@/components/ui';
-import { useServices } from '@/context/services';
-import { useDeviceRequest } from '@/hooks/profile/useDeviceRequest';
-import type { LocalImage } from '@/utils/localMedia';
+import type { PhotoSource } from '@/services/capture/types';
 
 interface AddPhotoSheetProps {
   isOpen: boolean;
-  maxCount: number;
-  onPick: (photos: LocalImage[]) => void;
+  /** Called after the sheet is dismissed. On iOS, a modal that presents a picker can fail to close. */
+  onChooseSource: (source: PhotoSource) => void;
   onClose: () => void;
 }
 
-/** Stays open until the picker returns, because iOS cannot present a picker while a modal is closing. */
-export function AddPhotoSheet({ isOpen, maxCount, onPick, onClose }: AddPhotoSheetProps) {
-  const { capture } = useServices();
-  const { state, startRequest, cancelRequest } = useDeviceRequest();
-  const isPending = state.status === 'pending';
+export function AddPhotoSheet({ isOpen, onChooseSource, onClose }: AddPhotoSheetProps) {
+  const [chosenSource, setChosenSource] = useState<PhotoSource | null>(null);
 
-  const pickPhotos = (source: 'camera' | 'library') =>
-    startRequest({
-      permissions: [source],
-      getResult: () => capture.pickPhotos(source, maxCount),
-      onResult(photos) {
-        onPick(photos);
-        onClose();
-      },
-      errorMessage: 'We couldn’t open that as a photo. Try again, or choose another.',
-    });
-
-  function cancelAndClose() {
-    cancelRequest();
+  function chooseSource(source: PhotoSource) {
+    setChosenSource(source);
     onClose();
   }
 
+  function reportChosenSource() {
+    if (chosenSource) onChooseSource(chosenSource);
+    setChosenSource(null);
+  }
+
   return (
-    <Sheet open={isOpen} label="Add photos" onClose={cancelAndClose}>
-      <DeviceRequestNotice state={state} />
+    <Sheet open={isOpen} label="Add photos" onClose={onClose} onClosed={reportChosenSource}>
       <Menu
-        title={isPending ? 'Preparing your photos…' : 'Add photos'}
+        title="Add photos"
         items={[
-          {
-            icon: 'images',
-            label: 'Choose from library',
-            disabled: isPending,
-            onPress: () => pickPhotos('library'),
-          },
-          { icon: 'camera', label: 'Take a photo', disabled: isPending, onPress: () => pickPhotos('camera') },
+          { icon: 'images', label: 'Choose from library', onPress: () => chooseSource('library') },
+          { icon: 'camera', label: 'Take a photo', onPress: () => chooseSource('camera') },
         ]}
-        onCancel={cancelAndClose}
+        onCancel={onClose}
       />
     </Sheet>
   );

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { DeviceRequestNotice } from '@/components/onboarding/DeviceRequestNotice';
 import { ProfileStepFrame } from '@/components/onboarding/ProfileStepFrame';
 import { Button, InlineNotice, Sheet } from '@/components/ui';
 import { usePhotoEditor } from '@/hooks/profile/usePhotoEditor';
@@ -11,7 +12,7 @@ import { PhotoMenu } from './PhotoMenu';
 export function PhotosScreen() {
   const { missing, supportEmail } = useMe();
   const { isSetup, finishStep } = useProfileStep('photos');
-  const { items, freeSlotCount, addPhotos, movePhoto } = usePhotoEditor();
+  const { items, requestState, pickPhotos, movePhoto } = usePhotoEditor();
   const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
   const [menuItemKey, setMenuItemKey] = useState<string | null>(null);
 
@@ -33,6 +34,8 @@ export function PhotosScreen() {
         />
       }
     >
+      <DeviceRequestNotice state={requestState} />
+      {requestState.status === 'pending' && <InlineNotice icon="hourglass" message="Preparing your photos" />}
       {firstVisiblePhoto?.faceDetected === false && (
         <InlineNotice
           tone="warning"
@@ -49,8 +52,7 @@ export function PhotosScreen() {
       />
       <AddPhotoSheet
         isOpen={isAddSheetOpen}
-        maxCount={freeSlotCount}
-        onPick={addPhotos}
+        onChooseSource={pickPhotos}
         onClose={() => setIsAddSheetOpen(false)}
       />
       <Sheet open={menuItem !== undefined} label="Photo options" onClose={closeMenu}>

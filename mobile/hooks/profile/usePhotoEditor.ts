@@ -1,5 +1,7 @@
 import { LIMITS } from '@second-take/contract';
+import { useServices } from '@/context/services';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import type { PhotoSource } from '@/services/capture/types';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { useOrderPhotosMutation } from '@/store/profileEditing/api';
 import { toastShown } from '@/store/toast/slice';
@@ -7,8 +9,11 @@ import { selectPhotoItems, type MediaItem } from '@/store/uploads/selectors';
 import { uploadQueued } from '@/store/uploads/slice';
 import type { LocalImage } from '@/utils/localMedia';
 import { moveItem } from '@/utils/photoGrid';
+import { useDeviceRequest } from './useDeviceRequest';
 
 export function usePhotoEditor() {
+  const { capture } = useServices();
+  const { state: requestState, startRequest } = useDeviceRequest();
   const dispatch = useAppDispatch();
   const items = useAppSelector(selectPhotoItems);
   const [orderPhotos] = useOrderPhotosMutation();
@@ -24,10 +29,18 @@ export function usePhotoEditor() {
     }
   }
 
+  const pickPhotos = (source: PhotoSource) =>
+    startRequest({
+      permissions: [source],
+      getResult: () => capture.pickPhotos(source, freeSlotCount),
+      onResult: addPhotos,
+      errorMessage: 'We couldn’t open that as a photo. Try again, or choose another.',
+    });
+
   const [movePhoto] = useAsyncAction((item: MediaItem, toIndex: number) => {
     const ids = moveItem(items, items.indexOf(item), toIndex).flatMap(({ media }) => media?.id ?? []);
     return orderPhotos({ body: { ids } }).unwrap();
   });
 
-  return { items, freeSlotCount, addPhotos, movePhoto };
+  return { items, requestState, pickPhotos, movePhoto };
 }

@@ -1,5 +1,6 @@
 import * as ImagePicker from 'expo-image-picker';
 import type { LocalImage } from '@/utils/localMedia';
+import type { PhotoSource } from './types';
 
 export async function pickVideo(): Promise<string | null> {
   const { assets } = await ImagePicker.launchImageLibraryAsync({
@@ -11,7 +12,7 @@ export async function pickVideo(): Promise<string | null> {
   return assets?.[0]?.uri ?? null;
 }
 
-export async function pickPhotos(source: 'camera' | 'library', maxCount: number): Promise<LocalImage[]> {
+export async function pickPhotos(source: PhotoSource, maxCount: number): Promise<LocalImage[]> {
   const { assets } =
     source === 'camera'
       ? await ImagePicker.launchCameraAsync({

@@ -4,6 +4,8 @@ import type { LocalImage } from '@/utils/localMedia';
 
 export type Permission = 'camera' | 'microphone' | 'library' | 'location';
 
+export type PhotoSource = 'camera' | 'library';
+
 export interface CameraHandle {
   /** Resolves to the file's URI after `stopRecording`, or after `maxDurationSec`. */
   recordVideo: (maxDurationSec: number) => Promise<string>;
@@ -38,7 +40,7 @@ export interface Capture {
   /** Resolves to the file's URI, or to null if the member cancels. */
   pickVideo: () => Promise<string | null>;
   /** Resolves to an empty array if the member cancels. */
-  pickPhotos: (source: 'camera' | 'library', maxCount: number) => Promise<LocalImage[]>;
+  pickPhotos: (source: PhotoSource, maxCount: number) => Promise<LocalImage[]>;
 
   /** Resolves to a byte count, or to null if the file does not exist. */
   getFileSize: (uri: string) => Promise<number | null>;
