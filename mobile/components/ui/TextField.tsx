@@ -69,7 +69,7 @@ export function TextField({
           secureTextEntry={kind === 'password' && !revealed}
           textAlignVertical={input.multiline ? 'top' : 'center'}
           className={joinClasses(
-            'min-w-0 flex-1 font-regular text-[16px] text-foreground web:outline-none web:placeholder:text-muted',
+            'min-w-0 flex-1 font-regular text-[16px] text-foreground web:outline-none web:placeholder-shown:text-foreground',
             input.multiline ? 'min-h-36 px-4 py-3.5 leading-[22px]' : oneLine,
           )}
           onFocus={(event) => {
