@@ -52,5 +52,3 @@ export const LOCKED_TILE_GRADIENTS = [
   ['#8EC5FC', '#3B63B8'],
   ['#FBC2C4', '#C8626D'],
 ] as const;
-
-export const MUTUAL_YES_GRADIENT = ['#0A0205', '#4A0B1F', '#0A0205'] as const;

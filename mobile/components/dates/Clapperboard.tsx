@@ -13,6 +13,7 @@ import Animated, {
 import Svg, { Polygon } from 'react-native-svg';
 import { Icon, Photo, Text } from '@/components/ui';
 import { useTheme } from '@/context/theme';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 
 const STRIPE_OFFSETS = [6, 26, 46, 66, 86];
@@ -23,7 +24,7 @@ type SlatePhoto = Pick<Media, 'url' | 'thumbhash' | 'focus'> | undefined;
 function StripedBar({ slant }: { slant: number }) {
   const { colors } = useTheme();
   return (
-    <View className="h-7 overflow-hidden rounded-lg bg-white">
+    <View className="aspect-[11/1] w-full overflow-hidden rounded-lg bg-white">
       <Svg width="100%" height="100%" viewBox="0 0 100 10" preserveAspectRatio="none">
         {STRIPE_OFFSETS.map((x) => (
           <Polygon
@@ -76,15 +77,15 @@ function Portrait({ photo }: { photo: SlatePhoto }) {
 interface ClapperboardProps {
   myPhoto: SlatePhoto;
   theirPhoto: SlatePhoto;
-  width: number;
 }
 
 /** A film slate for "take 2" with both members' photos. It claps once, unless motion is reduced. */
-export function Clapperboard({ myPhoto, theirPhoto, width }: ClapperboardProps) {
+export function Clapperboard({ myPhoto, theirPhoto }: ClapperboardProps) {
+  const width = useIsCompactHeight() ? 212 : 310;
   return (
     <View
       aria-hidden
-      className="gap-0.5"
+      className="gap-0.5 self-center pb-2"
       style={{ width, paddingTop: width / 6, transform: [{ rotate: '-3deg' }] }}
     >
       <ClapperArm />

@@ -42,10 +42,10 @@ export const registerDatesListeners: RegisterListeners = (startListening) => {
 
   startListening({
     matcher: datesApi.endpoints.listDates.matchFulfilled,
-    async effect({ payload, meta }, { getState, extra }) {
+    async effect({ payload, meta }, listener) {
       const coversAllMatches = meta.arg.originalArgs.query.matchId === undefined;
-      if (!coversAllMatches || !selectIsSignedIn(getState())) return;
-      await extra.services.reminders.replaceReminders(getRatingReminders(payload.items, new Date()));
+      if (!coversAllMatches || !selectIsSignedIn(listener.getState())) return;
+      await listener.extra.services.reminders.replaceReminders(getRatingReminders(payload.items, new Date()));
     },
   });
 

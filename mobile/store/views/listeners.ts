@@ -3,9 +3,9 @@ import { isServerEvent, memberBlocked } from '@/store/events';
 import type { RegisterListeners } from '@/store/types';
 import { viewsApi } from './api';
 
-// `deck.stale` is the only event that a blocked member receives when the two were not matched.
+// After `match.ended` or `deck.stale`, a viewer may no longer be visible.
 const isViewsInvalidation = (action: unknown) =>
-  isServerEvent('view.new', 'deck.stale')(action) ||
+  isServerEvent('view.new', 'match.ended', 'deck.stale')(action) ||
   (isServerEvent('notice.new')(action) && action.payload.notice.kind === 'views_daily');
 
 export const registerViewsListeners: RegisterListeners = (startListening) => {

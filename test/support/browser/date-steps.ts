@@ -1,0 +1,43 @@
+import type { Page } from '@playwright/test';
+import { addHours } from 'date-fns';
+import { addMatch } from '../couple';
+import { addMember, type Member } from '../members';
+import type { TestServer } from '../server';
+
+/** Matches two members and marks the match notice as seen, so that no banner covers the header. */
+export async function addSeenMatch(server: TestServer, first: Member, second: Member) {
+  const match = await addMatch(server, first, second);
+  const { items } = await first.api.listNotices();
+  await first.api.markNoticesSeen({ body: { ids: items.map(({ id }) => id) } });
+  return match;
+}
+
+export async function addMatchedPair(server: TestServer) {
+  const ana = await addMember(server, { displayName: 'Ana' });
+  const ben = await addMember(server, { displayName: 'Ben' });
+  return { ana, ben, ...(await addSeenMatch(server, ana, ben)) };
+}
+
+/** Logs a date `hourOffset` hours from now. A negative offset is in the past. */
+export const logDate = (member: Member, matchId: string, hourOffset: number, placeLabel?: string) =>
+  member.api.logDate({
+    params: { id: matchId },
+    body: { scheduledAt: addHours(new Date(), hourOffset).toISOString(), placeLabel },
+  });
+
+/** A string `name` must match the button's whole accessible name. */
+export const pressButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).click();
+
+export const openTab = (page: Page, name: 'Discover' | 'Views' | 'Chats' | 'Me') =>
+  page.getByRole('tab', { name }).click();
+
+export async function openNewMatch(page: Page, displayName: string) {
+  await openTab(page, 'Chats');
+  await pressButton(page, `${displayName}, new match`);
+}
+
+export async function chooseChatOption(page: Page, name: string | RegExp) {
+  await pressButton(page, 'Chat options');
+  await pressButton(page, name);
+}
