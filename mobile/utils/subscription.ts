@@ -25,7 +25,7 @@ export function formatSubscriptionStatus({ plan, status, expiresAt }: Subscripti
   const expiryDate = formatDate(expiresAt, now);
   switch (status) {
     case 'active':
-      return `You’re on the ${plan} plan, paid until ${expiryDate}`;
+      return `Your ${plan} plan is active until ${expiryDate}`;
     case 'grace':
       return `Your ${plan} plan was due on ${expiryDate}`;
     case 'expired':

@@ -1,6 +1,7 @@
 import { hasPlus, type Plan } from '@second-take/contract';
 import { useState } from 'react';
-import { InlineNotice, QueryState } from '@/components/ui';
+import { Button, InlineNotice, QueryState } from '@/components/ui';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useMe } from '@/hooks/useMe';
 import { useGetStoreOfferQuery } from '@/store/plus/api';
 import { CheckoutFooter } from './CheckoutFooter';
@@ -35,10 +36,11 @@ function SubscriptionOffer() {
 }
 
 export function SubscriptionScreen() {
+  const navigation = useAppNavigation();
   const { subscription } = useMe();
   if (!hasPlus(subscription)) return <SubscriptionOffer />;
   return (
-    <SubscriptionLayout>
+    <SubscriptionLayout footer={<Button label="Done" onPress={() => navigation.goBack()} />}>
       {subscription.status === 'grace' ? (
         <InlineNotice
           tone="warning"

@@ -1,9 +1,27 @@
 import { BlurTargetView, BlurView } from 'expo-blur';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useRef } from 'react';
+import { useId, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Ellipse } from 'react-native-svg';
+import Svg, { Circle, Defs, Ellipse, RadialGradient, Stop } from 'react-native-svg';
 import { Icon } from '@/components/ui';
+
+/** Its edges fade out, because `BlurView` only tints on Android versions before 12. */
+function Silhouette() {
+  const gradientId = useId();
+  return (
+    <Svg width="100%" height="100%" viewBox="0 0 80 90" preserveAspectRatio="xMidYMax slice">
+      <Defs>
+        <RadialGradient id={gradientId}>
+          <Stop offset={0.45} stopColor="black" stopOpacity={0.45} />
+          <Stop offset={0.8} stopColor="black" stopOpacity={0.1} />
+          <Stop offset={1} stopColor="black" stopOpacity={0} />
+        </RadialGradient>
+      </Defs>
+      <Circle cx={40} cy={42} r={24} fill={`url(#${gradientId})`} />
+      <Ellipse cx={40} cy={90} rx={42} ry={36} fill={`url(#${gradientId})`} />
+    </Svg>
+  );
+}
 
 /** A blurred, generic silhouette. It uses no member data, so removing the blur reveals nothing. */
 export function LockedTile({ gradient }: { gradient: readonly [string, string] }) {
@@ -22,16 +40,13 @@ export function LockedTile({ gradient }: { gradient: readonly [string, string] }
           end={{ x: 0.8, y: 1 }}
           style={StyleSheet.absoluteFill}
         >
-          <Svg width="100%" height="100%" viewBox="0 0 80 90" opacity={0.45}>
-            <Circle cx={40} cy={40} r={16} />
-            <Ellipse cx={40} cy={88} rx={31} ry={27} />
-          </Svg>
+          <Silhouette />
         </LinearGradient>
       </BlurTargetView>
       <BlurView
         blurTarget={blurTarget}
         blurMethod="dimezisBlurViewSdk31Plus"
-        intensity={40}
+        intensity={15}
         style={StyleSheet.absoluteFill}
       />
       <View className="h-11 w-11 items-center justify-center rounded-full bg-black/50">

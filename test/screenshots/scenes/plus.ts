@@ -73,7 +73,7 @@ export default {
       await page.reload();
     }
 
-    await captureStatus('subscription-active', 'You’re on the yearly plan');
+    await captureStatus('subscription-active', 'Your yearly plan is active');
     await expireSubscription(addDays(new Date(), 2));
     await captureStatus('subscription-grace', 'Your renewal hasn’t gone through');
     await page.addInitScript(`globalThis.SAMPLE_BILLING_MODE = 'disabled'`);

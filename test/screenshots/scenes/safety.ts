@@ -81,6 +81,8 @@ export default {
       await openSocket(server, theo)
     ).say(conversationId, 'What street do you live on? I could come by tonight.');
     await (await openSocket(server, reporter)).say(conversationId, 'I’d rather not say. Please stop asking.');
+    const note = 'He keeps asking for my address after I said no.';
+    await reporter.api.report({ body: { userId: theo.id, reason: 'harassment', note } });
     const earlier = await maya.api.report({ body: { userId: theo.id, reason: 'fake' } });
     await moderator.api.decideReport({ params: earlier, body: { action: 'dismiss' } });
     const hidden = await noor.api.report({
@@ -90,8 +92,6 @@ export default {
       params: hidden,
       body: { action: 'hide_media', mediaId: theo.videoId },
     });
-    const note = 'He keeps asking for my address after I said no.';
-    await reporter.api.report({ body: { userId: theo.id, reason: 'harassment', note } });
     await reporter.api.report({ body: { userId: maya.id, reason: 'fake' } });
     await reporter.api.report({
       body: { userId: noor.id, reason: 'underage', note: 'Mentions school exams.' },
