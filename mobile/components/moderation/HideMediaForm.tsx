@@ -16,7 +16,7 @@ export function HideMediaForm({ report, onClose }: { report: Report; onClose: ()
           What should be hidden?
         </Text>
         <Text tone="muted" centered>
-          The member is told. Without a photo and an intro, they leave Discover.
+          The member is told. They need a photo and an intro to stay in Discover.
         </Text>
       </View>
       <View role="radiogroup" aria-label="Media to hide" className="gap-2">
