@@ -1,4 +1,6 @@
-import { addMatchedPair, logDate, openNewMatch, pressButton } from '../support/browser/date-steps';
+import { pressButton } from '../support/browser/account';
+import { openChat } from '../support/browser/chat';
+import { addMatchedPair, logDate } from '../support/browser/date-steps';
 import { expect, test } from '../support/browser/fixtures';
 
 test('7. Date rating: Maybe is saved, and the other member sees nothing', async ({ harness }) => {
@@ -6,8 +8,8 @@ test('7. Date rating: Maybe is saved, and the other member sees nothing', async 
   const date = await logDate(ana, matchId, -1);
   const benDatesBefore = await ben.api.listDates({ query: {} });
   const [anaPage, benPage] = await Promise.all([harness.openApp(ana), harness.openApp(ben)]);
-  await openNewMatch(benPage, 'Ana');
-  await openNewMatch(anaPage, 'Ben');
+  await openChat(benPage, 'Ana');
+  await openChat(anaPage, 'Ben');
 
   await pressButton(anaPage, 'Rate your date');
   await expect(anaPage.getByRole('heading', { name: 'Would you date them again?' })).toBeVisible();

@@ -1,4 +1,5 @@
-import { addMatchedPair, logDate, openTab, pressButton } from '../support/browser/date-steps';
+import { pressButton } from '../support/browser/account';
+import { addMatchedPair, logDate, openTab } from '../support/browser/date-steps';
 import { expect, test } from '../support/browser/fixtures';
 
 test('8. Mutual yes: both members are told', async ({ harness }) => {

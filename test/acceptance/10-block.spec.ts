@@ -1,10 +1,6 @@
-import {
-  addMatchedPair,
-  chooseChatOption,
-  openNewMatch,
-  openTab,
-  pressButton,
-} from '../support/browser/date-steps';
+import { pressButton } from '../support/browser/account';
+import { openChat } from '../support/browser/chat';
+import { addMatchedPair, chooseChatOption, openTab } from '../support/browser/date-steps';
 import { expect, test } from '../support/browser/fixtures';
 import { addMember } from '../support/members';
 
@@ -18,7 +14,7 @@ test('10. Block: the chat disappears for both, and neither is in the other’s D
   await openTab(benPage, 'Chats');
   await expect(benPage.getByRole('button', { name: 'Ana, new match' })).toBeVisible();
 
-  await openNewMatch(anaPage, 'Ben');
+  await openChat(anaPage, 'Ben');
   await chooseChatOption(anaPage, 'Report or block');
   await pressButton(anaPage, /^Block Ben/);
   await pressButton(anaPage, 'Block');

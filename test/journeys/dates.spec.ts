@@ -1,11 +1,6 @@
-import {
-  addMatchedPair,
-  chooseChatOption,
-  logDate,
-  openNewMatch,
-  openTab,
-  pressButton,
-} from '../support/browser/date-steps';
+import { pressButton } from '../support/browser/account';
+import { openChat } from '../support/browser/chat';
+import { addMatchedPair, chooseChatOption, logDate, openTab } from '../support/browser/date-steps';
 import { expect, test } from '../support/browser/fixtures';
 
 const FUTURE_YEAR = new Date().getFullYear() + 2;
@@ -16,8 +11,8 @@ test('a logged date appears in both chats, each in its own time zone', async ({ 
     harness.openApp(ana, { timezoneId: 'America/New_York' }),
     harness.openApp(ben, { timezoneId: 'Asia/Kolkata' }),
   ]);
-  await openNewMatch(benPage, 'Ana');
-  await openNewMatch(anaPage, 'Ben');
+  await openChat(benPage, 'Ana');
+  await openChat(anaPage, 'Ben');
 
   await chooseChatOption(anaPage, /^We’re meeting/);
   await anaPage.getByLabel('Day and time').fill(`${FUTURE_YEAR}-07-04T19:00`);
@@ -32,7 +27,7 @@ test('the member who did not log a date can move it, then cancel it', async ({ h
   const { ana, ben, matchId } = await addMatchedPair(harness.server);
   await logDate(ana, matchId, 48, 'Café Lume');
   const page = await harness.openApp(ben);
-  await openNewMatch(page, 'Ana');
+  await openChat(page, 'Ana');
 
   await pressButton(page, 'Move or cancel');
   await page.getByLabel('Day and time').fill(`${FUTURE_YEAR}-07-04T20:30`);

@@ -1,11 +1,7 @@
 import type { Page } from '@playwright/test';
-import {
-  addMatchedPair,
-  chooseChatOption,
-  openNewMatch,
-  openTab,
-  pressButton,
-} from '../support/browser/date-steps';
+import { pressButton } from '../support/browser/account';
+import { openChat } from '../support/browser/chat';
+import { addMatchedPair, chooseChatOption, openTab } from '../support/browser/date-steps';
 import { expect, test } from '../support/browser/fixtures';
 import type { Harness } from '../support/browser/harness';
 import { addMember } from '../support/members';
@@ -28,7 +24,7 @@ test('a member reports and blocks in one step', async ({ harness }) => {
   const { ana, ben } = await addMatchedPair(harness.server);
   const moderator = await addMember(harness.server, { role: 'moderator' });
   const page = await harness.openApp(ana);
-  await openNewMatch(page, 'Ben');
+  await openChat(page, 'Ben');
 
   await chooseChatOption(page, 'Report or block');
   await pressButton(page, /^Report Ben/);

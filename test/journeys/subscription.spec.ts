@@ -1,4 +1,5 @@
-import { openTab, pressButton } from '../support/browser/date-steps';
+import { pressButton } from '../support/browser/account';
+import { openTab } from '../support/browser/date-steps';
 import { expect, test } from '../support/browser/fixtures';
 import type { Harness } from '../support/browser/harness';
 import { addMember } from '../support/members';

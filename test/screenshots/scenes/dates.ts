@@ -1,11 +1,6 @@
-import {
-  addSeenMatch,
-  chooseChatOption,
-  logDate,
-  openNewMatch,
-  openTab,
-  pressButton,
-} from '../../support/browser/date-steps';
+import { pressButton } from '../../support/browser/account';
+import { openChat } from '../../support/browser/chat';
+import { addSeenMatch, chooseChatOption, logDate, openTab } from '../../support/browser/date-steps';
 import { expect } from '../../support/browser/fixtures';
 import { addMember } from '../../support/members';
 import { MAX_LENGTH_PROFILE, RIGHT_TO_LEFT_PROFILE } from '../edge-case-profiles';
@@ -58,7 +53,7 @@ export default {
       'The little kiosk at the top of the Miradouro de São Pedro de Alcântara',
     );
     const page = await harness.openApp(member);
-    await openNewMatch(page, String(MAX_LENGTH_PROFILE.displayName));
+    await openChat(page, String(MAX_LENGTH_PROFILE.displayName));
     await expect(page.getByText('How was your date?')).toBeVisible();
     await captureState(page, 'card-unrated');
 

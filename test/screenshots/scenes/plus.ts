@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns';
-import { openTab, pressButton } from '../../support/browser/date-steps';
+import { pressButton } from '../../support/browser/account';
+import { openTab } from '../../support/browser/date-steps';
 import { expect } from '../../support/browser/fixtures';
 import { failEndpoint } from '../../support/browser/network';
 import { addMember } from '../../support/members';

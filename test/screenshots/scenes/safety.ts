@@ -1,10 +1,6 @@
-import {
-  addSeenMatch,
-  chooseChatOption,
-  openNewMatch,
-  openTab,
-  pressButton,
-} from '../../support/browser/date-steps';
+import { pressButton } from '../../support/browser/account';
+import { openChat } from '../../support/browser/chat';
+import { addSeenMatch, chooseChatOption, openTab } from '../../support/browser/date-steps';
 import { expect } from '../../support/browser/fixtures';
 import { addMember } from '../../support/members';
 import { openSocket } from '../../support/socket-client';
@@ -27,7 +23,7 @@ export default {
     await captureState(page, 'blocked-empty');
     await pressButton(page, 'Back');
 
-    await openNewMatch(page, String(MAX_LENGTH_PROFILE.displayName));
+    await openChat(page, String(MAX_LENGTH_PROFILE.displayName));
     await chooseChatOption(page, 'Report or block');
     await captureState(page, 'sheet');
     await pressButton(page, /^Block Max/);

@@ -3,6 +3,7 @@ import { addHours } from 'date-fns';
 import { addMatch } from '../couple';
 import { addMember, type Member } from '../members';
 import type { TestServer } from '../server';
+import { pressButton } from './account';
 
 /** Matches two members and marks the match notice as seen, so that no banner covers the header. */
 export async function addSeenMatch(server: TestServer, first: Member, second: Member) {
@@ -25,17 +26,8 @@ export const logDate = (member: Member, matchId: string, hourOffset: number, pla
     body: { scheduledAt: addHours(new Date(), hourOffset).toISOString(), placeLabel },
   });
 
-/** A string `name` must match the button's whole accessible name. */
-export const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
-
 export const openTab = (page: Page, name: 'Discover' | 'Views' | 'Chats' | 'Me') =>
   page.getByRole('tab', { name }).click();
-
-export async function openNewMatch(page: Page, displayName: string) {
-  await openTab(page, 'Chats');
-  await pressButton(page, `${displayName}, new match`);
-}
 
 export async function chooseChatOption(page: Page, name: string | RegExp) {
   await pressButton(page, 'Chat options');
