@@ -81,12 +81,13 @@ interface ClapperboardProps {
 
 /** A film slate for "take 2" with both members' photos. It claps once, unless motion is reduced. */
 export function Clapperboard({ myPhoto, theirPhoto }: ClapperboardProps) {
-  const width = useIsCompactHeight() ? 212 : 310;
+  const isCompact = useIsCompactHeight();
+  const width = isCompact ? 176 : 310;
   return (
     <View
       aria-hidden
       className="gap-0.5 self-center pb-2"
-      style={{ width, paddingTop: width / 6, transform: [{ rotate: '-3deg' }] }}
+      style={{ width, paddingTop: width / 7, transform: [{ rotate: '-3deg' }] }}
     >
       <ClapperArm />
       <StripedBar slant={2.5} />
@@ -97,7 +98,7 @@ export function Clapperboard({ myPhoto, theirPhoto }: ClapperboardProps) {
         </View>
         <View className="flex-row items-center justify-between px-2 pt-2">
           <Text variant="label" tone="on-primary" allowFontScaling={false}>
-            Scene: you two
+            {isCompact ? 'Us' : 'Scene: you two'}
           </Text>
           <View className="flex-row items-center gap-1.5">
             <Icon name="heart" size={18} tone="like" />

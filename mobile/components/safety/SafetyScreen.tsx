@@ -2,11 +2,16 @@ import { useState } from 'react';
 import { Confirmation, Menu, SheetPanel } from '@/components/ui';
 import type { ScreenProps } from '@/constants/routes';
 import { useBlockMember } from '@/hooks/safety/useBlockMember';
+import { useAppDispatch } from '@/store/hooks';
+import { toastShown } from '@/store/toast/slice';
 import { formatMemberName } from '@/utils/memberName';
 
 export function SafetyScreen({ navigation, route: { params } }: ScreenProps<'Safety'>) {
+  const dispatch = useAppDispatch();
   const [isConfirmingBlock, setConfirmingBlock] = useState(false);
-  const { blockMember, isBlocking, errorMessage } = useBlockMember(params.userId);
+  const { blockMember, isBlocking, errorMessage } = useBlockMember(params.userId, () =>
+    dispatch(toastShown('Blocked. They won’t be told.', 'success')),
+  );
   const name = formatMemberName(params.displayName);
   const closeSheet = () => navigation.goBack();
 

@@ -1,9 +1,7 @@
 import { CommonActions } from '@react-navigation/native';
 import type { Routes } from '@/constants/routes';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useAppDispatch } from '@/store/hooks';
 import { useBlockMemberMutation } from '@/store/safety/api';
-import { toastShown } from '@/store/toast/slice';
 import { toFailure } from '@/utils/failure';
 
 // `Report` is not listed, because it shows its confirmation after the block.
@@ -18,15 +16,14 @@ const ROUTES_CLOSED_BY_BLOCK = new Set<keyof Routes>([
 ]);
 
 /** Blocks `userId`, then removes the screens that show a member from the stack, so that Back cannot return to them. */
-export function useBlockMember(userId: string) {
-  const dispatch = useAppDispatch();
+export function useBlockMember(userId: string, onBlocked?: () => void) {
   const navigation = useAppNavigation();
   const [requestBlock, { isLoading, isSuccess, error }] = useBlockMemberMutation();
 
   async function blockMember() {
     const result = await requestBlock({ body: { userId } });
     if (result.error) return;
-    dispatch(toastShown('Blocked. They won’t be told.', 'success'));
+    onBlocked?.();
     navigation.dispatch((state) => {
       const routes = state.routes.filter(({ name }) => !ROUTES_CLOSED_BY_BLOCK.has(name));
       return CommonActions.reset({ ...state, routes, index: routes.length - 1 });

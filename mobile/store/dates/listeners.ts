@@ -14,8 +14,9 @@ export const registerDatesListeners: RegisterListeners = (startListening) => {
     },
   });
 
+  // `match.new` is also sent when undoing a suspension restores a match.
   startListening({
-    matcher: isServerEvent('match.ended'),
+    matcher: isServerEvent('match.ended', 'match.new'),
     effect(_, { dispatch }) {
       dispatch(api.util.invalidateTags(['Dates', 'PastMatches']));
     },

@@ -10,10 +10,10 @@ import type { Scenes } from '../scene-runner';
 export default {
   async 'rate and plan'(harness, captureState) {
     const [theo, ines] = await Promise.all([harness.addDemoMember('Theo'), harness.addDemoMember('Inês')]);
-    const { matchId } = await addSeenMatch(harness.server, theo, ines);
+    const { matchId } = await addSeenMatch(theo, ines);
     const date = await logDate(ines, matchId, -2, 'Café Lume');
     await ines.api.rateDate({ params: { id: date.id }, body: { answer: 'yes' } });
-    const page = await harness.openApp(theo);
+    const page = await harness.openApp(theo, { reducedMotion: 'reduce' });
 
     await openTab(page, 'Chats');
     await expect(page.getByText('How was it with Inês?')).toBeVisible();
@@ -45,7 +45,7 @@ export default {
   async 'long names and failures'(harness, captureState) {
     const member = await addMember(harness.server);
     const other = await harness.addDemoMember('Maya', MAX_LENGTH_PROFILE);
-    const { matchId } = await addSeenMatch(harness.server, member, other);
+    const { matchId } = await addSeenMatch(member, other);
     await logDate(
       other,
       matchId,
@@ -91,7 +91,7 @@ export default {
 
     for (const profile of [{ displayName: 'Kai' }, RIGHT_TO_LEFT_PROFILE, MAX_LENGTH_PROFILE]) {
       const other = await addMember(harness.server, profile);
-      const { matchId } = await addSeenMatch(harness.server, other, member);
+      const { matchId } = await addSeenMatch(other, member);
       await logDate(other, matchId, -2);
       if (profile.displayName === 'Kai') await other.api.deleteAccount();
       else await other.api.unmatch({ params: { id: matchId } });

@@ -11,7 +11,7 @@ import type { Scenes } from '../scene-runner';
 export default {
   async 'report and block'(harness, captureState) {
     const member = await addMember(harness.server);
-    await addSeenMatch(harness.server, member, await addMember(harness.server, MAX_LENGTH_PROFILE));
+    await addSeenMatch(member, await addMember(harness.server, MAX_LENGTH_PROFILE));
     const page = await harness.openApp(member);
     await openTab(page, 'Me');
     await harness.setOffline(page, true);
@@ -72,7 +72,7 @@ export default {
     await expect(page.getByText('No decisions yet')).toBeVisible();
     await captureState(page, 'moderation-history-empty');
 
-    const { conversationId } = await addSeenMatch(server, reporter, theo);
+    const { conversationId } = await addSeenMatch(reporter, theo);
     await (
       await openSocket(server, theo)
     ).say(conversationId, 'What street do you live on? I could come by tonight.');
@@ -99,6 +99,11 @@ export default {
     await pressButton(page, /^Theo .*Harassment/);
     await expect(page.getByText('Profile when reported')).toBeVisible();
     await captureState(page, 'moderation-report');
+    await pressButton(page, /^Play/);
+    const video = page.locator('video').filter({ visible: true });
+    await expect(video).not.toHaveJSProperty('currentTime', 0);
+    await pressButton(page, /^Pause/);
+    await captureState(page, 'moderation-report-intro');
     await page.getByText('Dismissed', { exact: true }).scrollIntoViewIfNeeded();
     await captureState(page, 'moderation-report-messages');
     await pressButton(page, 'Hide media');

@@ -1,22 +1,21 @@
 import type { Page } from '@playwright/test';
 import { addHours } from 'date-fns';
-import { addMatch } from '../couple';
-import { addMember, type Member } from '../members';
+import { addMember, matchUp, type Member } from '../members';
 import type { TestServer } from '../server';
 import { pressButton } from './account';
 
 /** Matches two members and marks the match notice as seen, so that no banner covers the header. */
-export async function addSeenMatch(server: TestServer, first: Member, second: Member) {
-  const match = await addMatch(server, first, second);
+export async function addSeenMatch(first: Member, second: Member) {
+  const { id: matchId, conversationId } = await matchUp(first, second);
   const { items } = await first.api.listNotices();
   await first.api.markNoticesSeen({ body: { ids: items.map(({ id }) => id) } });
-  return match;
+  return { matchId, conversationId };
 }
 
 export async function addMatchedPair(server: TestServer) {
   const ana = await addMember(server, { displayName: 'Ana' });
   const ben = await addMember(server, { displayName: 'Ben' });
-  return { ana, ben, ...(await addSeenMatch(server, ana, ben)) };
+  return { ana, ben, ...(await addSeenMatch(ana, ben)) };
 }
 
 /** Logs a date `hourOffset` hours from now. A negative offset is in the past. */
