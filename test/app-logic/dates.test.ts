@@ -10,6 +10,7 @@ import { createFakeServer } from '../mobile/support/fakeServer';
 import { buildCard, buildId } from './support/builders';
 import { buildDate, getIsoTime } from './support/dateBuilders';
 import { createFakeDevice } from './support/fakeDevice';
+import { createFakeNotices } from './support/fakeNotices';
 import { startStore } from './support/startStore';
 
 const DATE_IDS = { dateId: buildId(300), matchId: buildId(100) };
@@ -19,7 +20,7 @@ const buildPage = (items) => ({ items, nextCursor: null });
 
 async function startDatesStore(dates = [], device = createFakeDevice({ signedIn: true })) {
   const server = createFakeServer({ listDates: buildPage(dates), block: null });
-  const app = await startStore({ ...device, apiUrl: 'http://server.invalid' });
+  const app = await startStore({ ...device, notices: createFakeNotices(), apiUrl: 'http://server.invalid' });
   await app.dispatch(datesApi.endpoints.listDates.initiate(ALL_MATCHES));
   return { ...app, server, device };
 }

@@ -8,7 +8,8 @@ import { deviceSharing } from '@/services/sharing/device';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
+  AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
   getPermissionsAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   getAllScheduledNotificationsAsync: async () => [...mockRequests.values()],

@@ -96,10 +96,12 @@ export function Clapperboard({ myPhoto, theirPhoto }: ClapperboardProps) {
           <Portrait photo={myPhoto} />
           <Portrait photo={theirPhoto} />
         </View>
-        <View className="flex-row items-center justify-between px-2 pt-2">
-          <Text variant="label" tone="on-primary" allowFontScaling={false}>
-            {isCompact ? 'Us' : 'Scene: you two'}
-          </Text>
+        <View className="flex-row items-center justify-center px-2 pt-2">
+          {!isCompact && (
+            <Text variant="label" tone="on-primary" allowFontScaling={false} className="flex-1">
+              Scene: you two
+            </Text>
+          )}
           <View className="flex-row items-center gap-1.5">
             <Icon name="heart" size={18} tone="like" />
             <Text variant="heading" weight="display" tone="on-primary" allowFontScaling={false}>
