@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Button, EmptyState, QueryState, Screen } from '@/components/ui';
 import type { ScreenProps } from '@/constants/routes';
 import { useProfileDetail } from '@/hooks/discover/useProfileDetail';
-import { toFailure } from '@/utils/failure';
+import { isTransient, toFailure } from '@/utils/failure';
 import { ProfileContent, ProfileSkeleton } from './ProfileContent';
 import { ProfileHeader } from './ProfileHeader';
 import { SwipeButtons } from './SwipeButtons';
@@ -14,7 +14,7 @@ export function ProfileDetailScreen({ navigation, route }: ScreenProps<'ProfileD
   const query = useProfileDetail(userId, isPreview);
   const [isIntroVisible, setIsIntroVisible] = useState(true);
   const displayName = query.currentData?.displayName;
-  const isUnavailable = query.isError && toFailure(query.error).code === 'not_found';
+  const isErrorShown = query.isError && !(query.currentData && isTransient(toFailure(query.error)));
   const closeScreen = () => navigation.goBack();
   const openSafety = () => navigation.navigate('Safety', { userId, displayName: displayName ?? null });
 
@@ -31,7 +31,7 @@ export function ProfileDetailScreen({ navigation, route }: ScreenProps<'ProfileD
   return (
     <Screen fixed>
       <ProfileHeader
-        isOverMedia={query.currentData !== undefined && !isUnavailable && isIntroVisible}
+        isOverMedia={!isErrorShown && isIntroVisible}
         title={displayName}
         onClose={closeScreen}
         onOpenSafety={isPreview ? undefined : openSafety}
