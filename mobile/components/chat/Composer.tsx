@@ -40,7 +40,7 @@ export function Composer({ match, onSend }: { match: Match; onSend: () => void }
           maxFontSizeMultiplier={1.8}
           value={draft}
           onChangeText={changeDraft}
-          className="max-h-[124px] min-h-[44px] min-w-0 flex-1 rounded-[22px] bg-field px-4 py-[12px] font-regular text-[16px] leading-[20px] text-foreground web:outline-none web:placeholder:text-muted web:[field-sizing:content]"
+          className="max-h-[124px] min-h-[44px] min-w-0 flex-1 rounded-[22px] bg-field px-4 py-[12px] font-regular text-[16px] leading-[20px] text-foreground web:outline-none web:placeholder-shown:text-foreground web:[field-sizing:content]"
         />
         <IconButton variant="primary" icon="arrow-up" label="Send" disabled={!canSend} onPress={handleSend} />
       </View>
