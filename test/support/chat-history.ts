@@ -27,7 +27,7 @@ export async function addReadMessages(
   const lastSeq = previousSeq + rows.length;
   await ctx.db.insertInto('messages').values(rows).execute();
   await sql`
-    update matches set last_seq = ${lastSeq}, active_at = ${sentAt}, created_at = least(created_at, ${sentAt}),
+    update matches set last_seq = ${lastSeq}, active_at = ${sentAt},
       delivered_up_to = ${[lastSeq, lastSeq]}, read_up_to = ${[lastSeq, lastSeq]}
     where id = ${matchId}`.execute(ctx.db);
   await ctx.db.deleteFrom('notices').where('matchId', '=', matchId).execute();

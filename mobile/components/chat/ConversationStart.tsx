@@ -2,14 +2,12 @@ import type { Match } from '@second-take/contract';
 import { View } from 'react-native';
 import { Photo, Pill, Text, Touchable } from '@/components/ui';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useNow } from '@/hooks/useNow';
 import { isolateBidiText } from '@/utils/text';
-import { formatDay, formatDuration } from '@/utils/time';
+import { formatDuration } from '@/utils/time';
 
 /** Shown above the first message, and as the empty state. */
 export function ConversationStart({ match, isEmpty }: { match: Match; isEmpty: boolean }) {
   const navigation = useAppNavigation();
-  const now = useNow();
   const { userId, displayName, photos, video } = match.profile;
   const openerHint = video?.prompt
     ? `Ask about their intro: “${video.prompt}”`
@@ -32,9 +30,11 @@ export function ConversationStart({ match, isEmpty }: { match: Match; isEmpty: b
       <Text variant="heading" centered className="max-w-full">
         You matched with {isolateBidiText(displayName)}
       </Text>
-      <Text variant="small" tone="muted" centered>
-        {isEmpty ? openerHint : formatDay(match.createdAt, now)}
-      </Text>
+      {isEmpty && (
+        <Text variant="small" tone="muted" centered>
+          {openerHint}
+        </Text>
+      )}
     </View>
   );
 }
