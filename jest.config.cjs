@@ -11,7 +11,6 @@ const UNTRANSPILED = [
   '@react-navigation',
   'standard-navigation',
   'nativewind',
-  '@shopify/flash-list',
   '@reduxjs/toolkit',
   'react-redux',
   'immer',

@@ -18,8 +18,8 @@ interface ClientOptions {
   ip?: string;
 }
 
-/** One function for each endpoint. A refusal rejects with `{status, code, message, field}`. */
-export function apiClient(serverUrl: string, { token, ip }: ClientOptions = {}): ApiClient {
+/** One function for each endpoint. An error response rejects with `{status, code, message, field}`. */
+export function createApiClient(serverUrl: string, { token, ip }: ClientOptions = {}): ApiClient {
   async function call(endpoint: Endpoint, input: object = {}): Promise<unknown> {
     const { method, url, body } = toRequest(endpoint, input as never);
     const bearer = typeof token === 'function' ? await token() : token;

@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
 
-/** Any free port, or the one that is wanted. Rejects when that one is taken. */
-export async function freePort(wanted = 0, host = '127.0.0.1'): Promise<number> {
-  const probe = createServer().listen(wanted, host);
+/** Resolves to `requestedPort`, or to any free port for 0. Rejects if `requestedPort` is in use. */
+export async function findFreePort(requestedPort = 0, host = '127.0.0.1'): Promise<number> {
+  const probe = createServer().listen(requestedPort, host);
   await once(probe, 'listening');
   const { port } = probe.address() as AddressInfo;
   await once(probe.close(), 'close');

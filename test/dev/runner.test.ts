@@ -2,8 +2,8 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
-import { apiClient } from '../../dev/server/api-client';
-import { freePort } from '../../dev/server/free-port';
+import { createApiClient } from '../../dev/server/api-client';
+import { findFreePort } from '../../dev/server/free-port';
 import { inProject } from '../../dev/server/paths';
 import { createDatabaseIfMissing } from '../../dev/server/runner/database';
 import { requirePort } from '../../dev/server/runner/requirements';
@@ -22,7 +22,7 @@ describe('a --throwaway server', () => {
   let database, devServer, port;
 
   beforeAll(async () => {
-    [database, port] = await Promise.all([createDatabase(), freePort()]);
+    [database, port] = await Promise.all([createDatabase(), findFreePort()]);
     devServer = spawnDevServer({ DATABASE_URL: database.url, PORT: port, PGAPPNAME: database.name });
     await vi.waitUntil(() => devServer.getOutput().includes('is ready'), { timeout: 110_000 });
   });
@@ -34,7 +34,7 @@ describe('a --throwaway server', () => {
   });
 
   test('prints each mailed code', async () => {
-    await apiClient(`http://127.0.0.1:${port}`).requestCode({ body: { email: 'ana@example.com' } });
+    await createApiClient(`http://127.0.0.1:${port}`).requestCode({ body: { email: 'ana@example.com' } });
     await expect.poll(devServer.getOutput).toMatch(/Mail to ana@example.com: \d{6}/);
   });
 
@@ -58,7 +58,7 @@ test('a missing ffmpeg is reported in one line', async () => {
 });
 
 test('the error for an unreachable PostgreSQL names its host', async () => {
-  const host = `localhost:${await freePort()}`;
+  const host = `localhost:${await findFreePort()}`;
   await expect(createDatabaseIfMissing(`postgres://${host}/secondtake_dev`)).rejects.toThrow(
     `PostgreSQL is not answering at ${host}. Start it`,
   );

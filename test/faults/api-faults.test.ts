@@ -1,6 +1,6 @@
 import { SOCKET_CLOSE } from '@second-take/contract';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { apiClient } from '../support/client';
+import { createApiClient } from '../../dev/server/api-client';
 import { addCouple } from '../support/couple';
 import { serverForFile } from '../support/server-for-file';
 import { spawnServer } from '../support/server-process';
@@ -40,16 +40,16 @@ describe('SMTP is down', () => {
   }
 
   test('a code request is refused as unavailable', async () => {
-    const requestCode = () => apiClient(apiProcess.url).requestCode({ body: { email: newAddress() } });
+    const requestCode = () => createApiClient(apiProcess.url).requestCode({ body: { email: newAddress() } });
     await expect(runWithSmtpDown(requestCode)).rejects.toMatchObject({ status: 503, code: 'unavailable' });
   });
 
   test('an account created during the outage can be confirmed after it', async () => {
     const email = newAddress();
     const { accessToken } = await runWithSmtpDown(() =>
-      apiClient(apiProcess.url).signUp({ body: { email, password: PASSWORD, dob: '1995-06-15' } }),
+      createApiClient(apiProcess.url).signUp({ body: { email, password: PASSWORD, dob: '1995-06-15' } }),
     );
-    const api = apiClient(apiProcess.url, { token: accessToken });
+    const api = createApiClient(apiProcess.url, { token: accessToken });
     await api.requestCode({ body: { email } });
     const tokens = await api.verifyCode({ body: { email, code: server.mailbox.latestCode(email) } });
     expect(await server.client(tokens.accessToken).listNotices()).toEqual({ items: [] });

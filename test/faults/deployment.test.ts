@@ -1,7 +1,7 @@
 import { SOCKET_CLOSE } from '@second-take/contract';
 import { beforeAll, describe, expect, test, vi } from 'vitest';
 import { earlier, HOUR } from '../../server/src/platform/time';
-import { apiClient } from '../support/client';
+import { createApiClient } from '../../dev/server/api-client';
 import { addCouple } from '../support/couple';
 import { clipFile } from '../support/media-fixtures';
 import { addMember } from '../support/members';
@@ -46,7 +46,7 @@ describe('ROLE=api and ROLE=worker in separate processes', () => {
   });
 
   test('a worker serves no member routes', async () => {
-    await expect(apiClient(workers[0].url, couple.ana).getMe()).rejects.toMatchObject({ status: 404 });
+    await expect(createApiClient(workers[0].url, couple.ana).getMe()).rejects.toMatchObject({ status: 404 });
   });
 
   test('messages cross processes in order, even when a batch exceeds the NOTIFY payload limit', async () => {

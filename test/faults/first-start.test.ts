@@ -6,7 +6,7 @@ import pg from 'pg';
 import { afterAll, expect, test } from 'vitest';
 import { connectionOptions } from '../../server/src/db/connection';
 import { createDatabase } from '../support/database';
-import { startMailbox } from '../support/mailbox';
+import { startMailbox } from '../../dev/server/mailbox';
 import { spawnServer } from '../support/server-process';
 
 const database = await createDatabase();

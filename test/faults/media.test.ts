@@ -6,7 +6,7 @@ import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 
 import { startPartialUpload } from '../server/media/support/partial-upload';
 import { fetchStatus, listFiles } from '../server/media/support/served-files';
 import { createTempDirectory, listScratchDirectories } from '../server/media/support/temp-directory';
-import { freePort } from '../support/free-port';
+import { findFreePort } from '../../dev/server/free-port';
 import { clipFile } from '../support/media-fixtures';
 import { addMember } from '../support/members';
 import { startTestServer } from '../support/server';
@@ -126,7 +126,7 @@ describe('an unavailable media store', () => {
   });
 
   test('refuses an upload when the S3 endpoint refuses connections', async () => {
-    const MEDIA_S3_URL = `http://key:secret@127.0.0.1:${await freePort()}/media`;
+    const MEDIA_S3_URL = `http://key:secret@127.0.0.1:${await findFreePort()}/media`;
     const s3Api = await startTestServer({ environment: { ROLE: 'api', MEDIA_DIR: '', MEDIA_S3_URL } });
     onTestFinished(() => s3Api.stop());
     await expect(upload(s3Api, await addMember(s3Api), clip, { kind: 'video' })).rejects.toMatchObject(

@@ -4,7 +4,7 @@ import { startSignIn } from '../../server/src/features/accounts';
 import { signAccessToken } from '../../server/src/features/accounts/access-tokens';
 import { snapToGrid } from '../../server/src/features/geo';
 import { type Context, inTransaction } from '../../server/src/platform/context';
-import { apiClient } from './client';
+import { createApiClient } from '../../dev/server/api-client';
 import { LISBON } from './places';
 
 export interface MemberOptions extends Partial<ProfileFields> {
@@ -89,7 +89,7 @@ export async function addMember({ ctx, url }: { ctx: Context; url: string }, opt
 
   // Signed afresh for each call, so that moving the clock signs nobody out.
   const token = () => signAccessToken(ctx, id, signIn.id);
-  return { id, email, dob, photoId, videoId, tokens, token, api: apiClient(url, { token }) };
+  return { id, email, dob, photoId, videoId, tokens, token, api: createApiClient(url, { token }) };
 }
 
 /** Two members like each other. Returns the match as the second sees it. */

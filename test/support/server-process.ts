@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
-import { freePort } from './free-port';
+import { findFreePort } from '../../dev/server/free-port';
 
 const MAIN = fileURLToPath(new URL('../../server/src/main.ts', import.meta.url));
 const KEPT_OUTPUT = 100_000;
@@ -15,7 +15,7 @@ export async function spawnServer(
   port?: number,
   nodeArguments = ['--import', 'tsx', MAIN],
 ) {
-  const PORT = String(port ?? (await freePort()));
+  const PORT = String(port ?? (await findFreePort()));
   const url = `http://127.0.0.1:${PORT}`;
   const child = spawn(process.execPath, nodeArguments, {
     env: { ...process.env, DATABASE_POOL_SIZE, ...environment, PORT, PUBLIC_URL: url },

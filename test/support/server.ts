@@ -7,11 +7,11 @@ import { createLog } from '../../server/src/platform/log';
 import type { Adapters } from '../../server/src/platform/ports';
 import { readSettings } from '../../server/src/platform/settings';
 import { startServer } from '../../server/src/server';
-import { apiClient } from './client';
-import { movableClock } from './clock';
+import { createApiClient } from '../../dev/server/api-client';
+import { createAdjustableClock } from '../../dev/server/adjustable-clock';
 import { createDatabase } from './database';
-import { freePort } from './free-port';
-import { startMailbox } from './mailbox';
+import { findFreePort } from '../../dev/server/free-port';
+import { startMailbox } from '../../dev/server/mailbox';
 import { fewPlaces } from './places';
 
 export interface TestServerOptions {
@@ -30,7 +30,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     createDatabase(),
     startMailbox(),
     mkdtemp(join(tmpdir(), 'second-take-test-')),
-    freePort(),
+    findFreePort(),
   ]);
   const url = `http://127.0.0.1:${port}`;
   const environment = {
@@ -46,7 +46,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     ...options.environment,
   };
   const settings = readSettings(environment);
-  const clock = movableClock();
+  const clock = createAdjustableClock();
   const logLines: string[] = [];
   const log = createLog('info', {
     write(line) {
@@ -74,7 +74,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     db: running.ctx.db,
     runChores: () => running.runChores(),
     /** A client with an IP address of its own, signed out unless given a token. */
-    client: (token?: string, ip = someIp()) => apiClient(url, { token, ip }),
+    client: (token?: string, ip = someIp()) => createApiClient(url, { token, ip }),
     async stop() {
       await running.stop();
       await Promise.all([mailbox.stop(), database.drop(), rm(mediaDir, { recursive: true, force: true })]);

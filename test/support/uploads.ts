@@ -1,7 +1,7 @@
 import { openAsBlob } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Media, MediaKind, Problem } from '@second-take/contract';
-import type { ApiClient } from './client';
+import type { ApiClient } from '../../dev/server/api-client';
 
 interface Uploader {
   api: ApiClient;

@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { endpoints, Intent, LIMITS, type MediaKind } from '@second-take/contract';
 import type { Context } from '../../../server/src/platform/context';
 import { DAY } from '../../../server/src/platform/time';
-import { apiClient } from '../api-client';
+import { createApiClient } from '../api-client';
 import { drawnMedia } from '../art/drawn-media';
 import type { Person } from './cast';
 import { DEMO_PASSWORD } from './logins';
@@ -40,7 +40,7 @@ export async function enrol(
   const dob = new Date(Date.now() - (age + 0.25) * 365.25 * DAY).toISOString().slice(0, 10);
   // Sign-ups are limited for each network, so everyone comes from their own, in the documentation range.
   const ip = `2001:db8:${randomInt(9999)}:${randomInt(9999)}::1`;
-  const client = (token?: string) => apiClient(localUrlOf(ctx), { token, ip });
+  const client = (token?: string) => createApiClient(localUrlOf(ctx), { token, ip });
 
   const signedUp = await client().signUp({ body: { email, password: DEMO_PASSWORD, dob } });
   const confirmed = await client(signedUp.accessToken).verifyCode({ body: { email, code: codeFor(email) } });

@@ -1,7 +1,7 @@
 import { runOperatorCommand } from '../../../server/src/features/moderation';
 import type { Context } from '../../../server/src/platform/context';
 import { HOUR, MINUTE } from '../../../server/src/platform/time';
-import type { movableClock } from '../movable-clock';
+import type { createAdjustableClock } from '../adjustable-clock';
 import { MODERATOR } from './logins';
 import type { DemoMember } from './member';
 import { ADMIRERS } from './newcomers';
@@ -18,7 +18,7 @@ function eveningIn(days: number): string {
 /** Plays the past week through the API, with the seeding server's clock set back for each event. */
 export async function playHistory(
   ctx: Context,
-  clock: ReturnType<typeof movableClock>,
+  clock: ReturnType<typeof createAdjustableClock>,
   members: DemoMember[],
 ) {
   const goBack = (hours: number) => clock.set(new Date(Date.now() - hours * HOUR));

@@ -1,7 +1,7 @@
 import { startSignIn } from '../../../server/src/features/accounts';
 import type { Context } from '../../../server/src/platform/context';
 import { MINUTE } from '../../../server/src/platform/time';
-import { type ApiClient, apiClient } from '../api-client';
+import { type ApiClient, createApiClient } from '../api-client';
 import type { Person } from './cast';
 
 const TOKEN_REUSE = 10 * MINUTE;
@@ -33,7 +33,7 @@ export function actAs(ctx: Context, id: string, person: Person): DemoMember {
     return signIn.accessToken;
   }
   const serverUrl = localUrlOf(ctx);
-  return { id, person, serverUrl, token, api: apiClient(serverUrl, { token }) };
+  return { id, person, serverUrl, token, api: createApiClient(serverUrl, { token }) };
 }
 
 const faultsShown = new Set<string>();

@@ -6,9 +6,9 @@ import type { Adapters } from '../../../server/src/platform/ports';
 import type { Settings } from '../../../server/src/platform/settings';
 import { startServer } from '../../../server/src/server';
 import { approvingDetector, renderDrawnIntro } from '../art/drawn-adapters';
-import { freePort } from '../free-port';
+import { findFreePort } from '../free-port';
 import { startMailbox } from '../mailbox';
-import { movableClock } from '../movable-clock';
+import { createAdjustableClock } from '../adjustable-clock';
 import type { Run } from '../runner/run';
 import { CAST } from './cast';
 import { enrol } from './enrol';
@@ -32,9 +32,9 @@ async function needsSeeding({ DATABASE_URL }: Settings): Promise<boolean> {
 /** A private server that takes drawings, keeps its mail to itself, and whose clock can be set back. */
 async function startSeedingServer(settings: Settings, adapters: Adapters) {
   const mailbox = await startMailbox();
-  const clock = movableClock();
+  const clock = createAdjustableClock();
   const server = await startServer(
-    { ...settings, HOST: '127.0.0.1', PORT: await freePort(), TRUST_PROXY: 1, ROLE: 'all' },
+    { ...settings, HOST: '127.0.0.1', PORT: await findFreePort(), TRUST_PROXY: 1, ROLE: 'all' },
     {
       ...adapters,
       clock,

@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { freePort } from '../free-port';
+import { findFreePort } from '../free-port';
 import { SetupError } from './run';
 
 export function requireFfmpeg(): void {
@@ -13,7 +13,7 @@ export function requireFfmpeg(): void {
 }
 
 export async function requirePort(port: number, host: string, setting: string): Promise<void> {
-  await freePort(port, host).catch((error: unknown) => {
+  await findFreePort(port, host).catch((error: unknown) => {
     const { code, message } = error as NodeJS.ErrnoException;
     throw new SetupError(
       code === 'EADDRINUSE'

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Message } from '@second-take/contract';
-import { apiClient } from '../../support/client';
+import { createApiClient } from '../../../dev/server/api-client';
 import type { Member } from '../../support/members';
 import { openSocket, type SocketClient } from '../../support/socket-client';
 
@@ -82,7 +82,7 @@ export class ReconnectingClient {
   }
 
   private createApiClient() {
-    return apiClient(this.getServerUrl(), { token: this.member.token });
+    return createApiClient(this.getServerUrl(), { token: this.member.token });
   }
 
   private async fetchMissedMessages() {

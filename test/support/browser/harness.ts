@@ -6,6 +6,9 @@ import { PHONE_CONTEXT_OPTIONS } from './chromium';
 import { addDemoMember } from './demo-members';
 import { startTcpProxy, type TcpProxy } from './tcp-proxy';
 
+// The server forks a TypeScript subprocess for photos, which inherits these arguments.
+process.execArgv.push('--import', 'tsx');
+
 export type Harness = Awaited<ReturnType<typeof startHarness>>;
 
 function buildLocalStorage(member: Pick<Member, 'tokens'> | undefined) {

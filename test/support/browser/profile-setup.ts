@@ -4,9 +4,6 @@ import { ffmpegFile } from '../media-fixtures';
 import type { Member } from '../members';
 import type { TestServer } from '../server';
 
-// The server forks a TypeScript subprocess for photos, which inherits these arguments.
-process.execArgv.push('--import', 'tsx');
-
 export const getButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
 export const getHeading = (page: Page, name: string) => page.getByRole('heading', { name });

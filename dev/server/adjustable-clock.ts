@@ -1,5 +1,5 @@
-/** Runs with real time, from wherever a test puts it. */
-export function movableClock() {
+/** System time plus an adjustable offset. */
+export function createAdjustableClock() {
   let offset = 0;
   return {
     now: () => new Date(Date.now() + offset),
