@@ -1,9 +1,9 @@
 import { endpoints } from '@second-take/contract';
 import axios from 'axios';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createApiClient } from '@/services/api/client';
 import { toFailure } from '@/utils/failure';
-import { ANA, BEN, startAccountServer } from './support/accountServer';
+import { ANA, BEN, MAILED_CODE, startAccountServer } from './support/accountServer';
 import { createFakeDevice } from './support/fakeDevice';
 
 async function createSignedInClient() {
@@ -124,6 +124,59 @@ test('a request that outlives its sign-in is never resent as the next member', a
   expect(server.getRequests('/swipes/rewind')).toHaveLength(1);
   expect(secureStorage.values).toEqual(bensTokens);
   expect(onRefreshRejected).not.toHaveBeenCalled();
+});
+
+describe('changePassword', () => {
+  const { path } = endpoints.resetPassword;
+  const body = { email: ANA.email, code: MAILED_CODE, password: 'new-password' };
+
+  test('a socket refresh before the response arrives resolves to the new access token', async () => {
+    const { server, client, onRefreshRejected } = await createSignedInClient();
+    const releaseResponse = server.holdResponses(path);
+    const passwordChange = client.changePassword(body);
+    await expect.poll(() => server.getRequests(path)).toHaveLength(1);
+
+    const refresh = client.refreshAccessToken(client.getAccessToken());
+    releaseResponse();
+    await passwordChange;
+
+    expect(await refresh).toBe('secret-access-2');
+    expect(onRefreshRejected).not.toHaveBeenCalled();
+  });
+
+  test('a request that is pending during the change succeeds', async () => {
+    const { server, client } = await createSignedInClient();
+    const releaseResponse = server.holdResponses('/me');
+    const request = client.callEndpoint(endpoints.getMe);
+
+    await client.changePassword(body);
+    releaseResponse();
+
+    expect(await request).toMatchObject({ email: ANA.email });
+  });
+
+  test('the new tokens are saved after those of a pending refresh', async () => {
+    const { server, client, secureStorage } = await createSignedInClient();
+    const releaseResponse = server.holdResponses('/auth/refresh');
+    const refresh = client.refreshAccessToken(client.getAccessToken());
+    await expect.poll(() => server.getRequests('/auth/refresh')).toHaveLength(1);
+
+    const passwordChange = client.changePassword(body);
+    // One round trip, in which a password change that did not wait would complete.
+    await client.callEndpoint(endpoints.health);
+    releaseResponse();
+    await Promise.all([refresh, passwordChange]);
+
+    expect([...secureStorage.values.values()].join()).toContain('secret-refresh-3');
+  });
+
+  test('an expired access token is still refreshed after a wrong code', async () => {
+    const { server, client } = await createSignedInClient();
+    expect(await getFailureCode(client.changePassword({ ...body, code: '000000' }))).toBe('wrong_code');
+    server.expireAccessTokens();
+
+    expect(await client.callEndpoint(endpoints.getMe)).toMatchObject({ email: ANA.email });
+  });
 });
 
 test('a POST without a body declares no content type', async () => {

@@ -6,7 +6,7 @@ import type { ScreenProps } from '@/constants/routes';
 import { useInlineAction } from '@/hooks/account/useInlineAction';
 import { useMe } from '@/hooks/useMe';
 import { useAppDispatch } from '@/store/hooks';
-import { requestCode, resetPassword } from '@/store/session/thunks';
+import { changePassword, requestCode } from '@/store/session/thunks';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>) {
   const { email } = useMe();
@@ -22,7 +22,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
       <NewPasswordForm
         email={email}
         onSubmit={async (values) => {
-          await dispatch(resetPassword({ ...values, email }));
+          await dispatch(changePassword({ ...values, email }));
           if (navigation.isFocused()) navigation.goBack();
         }}
       />

@@ -1,4 +1,4 @@
-import { endpoints, type Tokens } from '@second-take/contract';
+import { endpoints, type InputOf, type Tokens } from '@second-take/contract';
 import type { AxiosRequestConfig } from 'axios';
 import { ApiError, isTransient, SIGNED_OUT, toFailure } from '@/utils/failure';
 import { createHttp, type HttpOptions } from './http';
@@ -7,6 +7,8 @@ interface AuthSessionOptions extends HttpOptions {
   onTokensRefreshed: (tokens: Tokens) => Promise<void>;
   onRefreshRejected: () => Promise<void>;
 }
+
+export type PasswordChange = InputOf<typeof endpoints.resetPassword>['body'];
 
 export type AuthSession = ReturnType<typeof createAuthSession>;
 
@@ -17,6 +19,7 @@ export type AuthSession = ReturnType<typeof createAuthSession>;
 export function createAuthSession(initialTokens: Tokens, options: AuthSessionOptions) {
   let tokens = initialTokens;
   let pendingRefresh: Promise<void> | undefined;
+  let lastPasswordChange: Promise<void> | undefined;
   let isClosed = false;
 
   function assertOpen() {
@@ -45,12 +48,22 @@ export function createAuthSession(initialTokens: Tokens, options: AuthSessionOpt
 
   /** Concurrent callers share one refresh. None is started if `rejectedToken` is already replaced. */
   async function refreshAccessToken(rejectedToken: string): Promise<string> {
+    // The server revokes `tokens` and closes the socket before it responds to a password change.
+    await Promise.allSettled([lastPasswordChange]);
     assertOpen();
     if (rejectedToken === tokens.accessToken) {
       pendingRefresh ??= rotateTokens().finally(() => (pendingRefresh = undefined));
     }
     await pendingRefresh;
     return tokens.accessToken;
+  }
+
+  async function sendPasswordChange(body: PasswordChange) {
+    // A refresh response that arrived later would overwrite the new tokens with revoked ones.
+    await Promise.allSettled([pendingRefresh]);
+    tokens = (await anonymousHttp.post<Tokens>(endpoints.resetPassword.path, body)).data;
+    assertOpen();
+    await options.onTokensRefreshed(tokens);
   }
 
   async function sendRequest<Reply>(config: AxiosRequestConfig) {
@@ -67,6 +80,11 @@ export function createAuthSession(initialTokens: Tokens, options: AuthSessionOpt
   return {
     sendRequest,
     refreshAccessToken,
+    /** Keeps this session open, so that pending requests are retried with the new tokens. */
+    changePassword(body: PasswordChange) {
+      lastPasswordChange = sendPasswordChange(body);
+      return lastPasswordChange;
+    },
     getTokens: () => tokens,
     close() {
       isClosed = true;

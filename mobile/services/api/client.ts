@@ -10,7 +10,7 @@ import {
 import type { AxiosRequestConfig } from 'axios';
 import type { KeyValueStore } from '@/services/core/types';
 import { ApiError, SIGNED_OUT } from '@/utils/failure';
-import { createAuthSession, type AuthSession } from './authSession';
+import { createAuthSession, type AuthSession, type PasswordChange } from './authSession';
 import { createHttp, type HttpOptions } from './http';
 
 const TOKENS_KEY = 'second-take.tokens';
@@ -87,6 +87,8 @@ export function createApiClient({ secureStorage, onRefreshRejected, ...httpOptio
 
     getAccessToken: () => requireSession().getTokens().accessToken,
     refreshAccessToken: async (rejectedToken: string) => requireSession().refreshAccessToken(rejectedToken),
+
+    changePassword: async (body: PasswordChange) => requireSession().changePassword(body),
 
     /** Loads the tokens from secure storage. Returns false if they are missing or unreadable. */
     async restoreSession(): Promise<boolean> {

@@ -1,11 +1,13 @@
 import { endpoints, type InputOf, type Tokens } from '@second-take/contract';
 import type { ApiClient } from '@/services/api/client';
 import { signedOut } from '@/store/events';
-import { meApi } from '@/store/me/api';
+import { refetchMe } from '@/store/me/thunks';
 import { toastShown } from '@/store/toast/slice';
 import type { AppDispatch, AppThunk } from '@/store/types';
 import { toWallClock } from '@/utils/wallClock';
 import { codeDeliveryReported, signedIn } from './slice';
+
+const PASSWORD_CHANGED_MESSAGE = 'Password changed. Your other devices are signed out.';
 
 type BodyOf<Name extends 'signUp' | 'logIn' | 'verifyCode' | 'resetPassword'> = InputOf<
   (typeof endpoints)[Name]
@@ -19,9 +21,8 @@ const createSignInThunk =
   async (dispatch, _, { client }) => {
     const { accessToken, refreshToken, ...rest } = await requestTokens(client, dispatch);
     await client.startSession({ accessToken, refreshToken });
-    // RTK Query would deduplicate the refetch against a pending request that uses the previous tokens.
-    await dispatch(meApi.util.getRunningQueryThunk('getMe', undefined));
-    await dispatch(meApi.endpoints.getMe.initiate(undefined, { subscribe: false, forceRefetch: true }));
+    // If this fails, the tokens are still valid and the `loading` stage offers a retry.
+    await Promise.allSettled([dispatch(refetchMe())]);
     dispatch(signedIn());
     return rest;
   };
@@ -57,7 +58,15 @@ export const resetPassword =
   (body: BodyOf<'resetPassword'>): AppThunk =>
   async (dispatch) => {
     await dispatch(createSignInThunk((client) => client.callEndpoint(endpoints.resetPassword, { body })));
-    dispatch(toastShown('Password changed. Your other devices are signed out.', 'success'));
+    dispatch(toastShown(PASSWORD_CHANGED_MESSAGE, 'success'));
+  };
+
+/** `resetPassword` for a member who is signed in. */
+export const changePassword =
+  (body: BodyOf<'resetPassword'>): AppThunk =>
+  async (dispatch, _, { client }) => {
+    await client.changePassword(body);
+    dispatch(toastShown(PASSWORD_CHANGED_MESSAGE, 'success'));
   };
 
 export const resumeSession =

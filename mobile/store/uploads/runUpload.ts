@@ -1,5 +1,5 @@
 import { endpoints } from '@second-take/contract';
-import { meApi } from '@/store/me/api';
+import { refetchMe } from '@/store/me/thunks';
 import type { RootState } from '@/store/types';
 import { isTransient, toFailure } from '@/utils/failure';
 import { InvalidFileError, sendWithRetries, waitForState, type UploadContext } from './context';
@@ -61,14 +61,6 @@ async function waitForProcessing(context: UploadContext, id: string) {
   if (media.failure) throw new InvalidFileError(media.failure.message);
 }
 
-async function refetchMe({ dispatch }: UploadContext) {
-  // RTK Query would deduplicate the refetch against a pending request that predates the new media.
-  await dispatch(meApi.util.getRunningQueryThunk('getMe', undefined));
-  await dispatch(
-    meApi.endpoints.getMe.initiate(undefined, { subscribe: false, forceRefetch: true }),
-  ).unwrap();
-}
-
 function toFailedState(error: unknown): UploadState {
   if (error instanceof InvalidFileError)
     return { status: 'failed', message: error.message, canRetry: error.canRetry };
@@ -90,7 +82,7 @@ export async function runUpload(context: UploadContext, upload: Upload): Promise
         context.extra.client.callEndpoint(endpoints.updateMedia, { params: { id }, body }),
       );
     }
-    await sendWithRetries(context, () => refetchMe(context));
+    await sendWithRetries(context, () => context.dispatch(refetchMe()));
     setState({ status: 'ready' });
   } catch (error) {
     if (!context.signal.aborted) setState(toFailedState(error));

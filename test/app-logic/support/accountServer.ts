@@ -1,12 +1,13 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
-import { ERROR_STATUS } from '@second-take/contract';
+import { endpoints, ERROR_STATUS } from '@second-take/contract';
 import { onTestFinished } from 'vitest';
 import { buildMe, buildId } from './builders';
 
 export const ANA = { email: 'ana@example.com', password: 'ana-password' };
 export const BEN = { email: 'ben@example.com', password: 'ben-password' };
+export const MAILED_CODE = '123456';
 
 const buildErrorReply = (code) => ({ error: { code, message: code } });
 
@@ -40,6 +41,14 @@ export async function startAccountServer() {
         'wrong_credentials',
       ),
     '/auth/refresh': ({ body }) => issueTokens(refreshTokens.get(body.refreshToken), 'signed_out'),
+    [endpoints.resetPassword.path]({ body }) {
+      if (body.code !== MAILED_CODE) return buildErrorReply('wrong_code');
+      control.revokeSessions();
+      return issueTokens(
+        members.find(({ email }) => email === body.email),
+        'no_account',
+      );
+    },
     '/auth/logout': ({ body }) => void refreshTokens.delete(body.refreshToken),
     '/me': ({ member }) => member?.me ?? buildErrorReply('signed_out'),
     '/me/profile': ({ member, body }) =>
