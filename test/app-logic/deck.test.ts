@@ -2,9 +2,17 @@ import fc from 'fast-check';
 import { describe, expect, test, vi } from 'vitest';
 import { deckApi } from '@/store/deck/api';
 import { rewindRequested } from '@/store/deck/rewind';
-import { deckInvalidated, selectCards, selectDeckFailure, selectIsLikeLimitOpen } from '@/store/deck/slice';
-import { selectLikesLeft } from '@/store/deck/swipes';
+import {
+  deckInvalidated,
+  matchCreated,
+  selectCards,
+  selectDeckFailure,
+  selectIsLikeLimitOpen,
+  selectPendingMatchId,
+} from '@/store/deck/slice';
+import { selectLikesLeft, submitSwipe } from '@/store/deck/swipes';
 import { memberBlocked, serverEventReceived, signedOut } from '@/store/events';
+import { matchEnded } from '@/store/matches/events';
 import { meMutationsApi } from '@/store/me/api';
 import { selectToast } from '@/store/toast/slice';
 import { buildErrorReply } from '../mobile/support/fakeServer';
@@ -45,6 +53,27 @@ describe('loading', () => {
     await flushRequests();
     expect(deck.getCardIds()).toEqual(['m2', 'm1', 'm0']);
   });
+});
+
+test('a double press on Like sends one swipe', async () => {
+  const { server, deck } = await setUpDeck(2);
+  const swipe = { card: deck.select(selectCards)[0], action: 'like' };
+
+  deck.dispatch(submitSwipe(swipe));
+  deck.dispatch(submitSwipe(swipe));
+  await flushRequests();
+
+  expect(server.getRequests('swipe')).toHaveLength(1);
+});
+
+test('the Match Modal does not open for a match that has ended', async () => {
+  const { deck } = await setUpDeck(1);
+  deck.dispatch(matchCreated('ended'));
+  deck.dispatch(matchCreated('active'));
+
+  deck.dispatch(matchEnded({ matchId: 'ended' }));
+
+  expect(deck.select(selectPendingMatchId)).toBe('active');
 });
 
 describe('cached cards', () => {

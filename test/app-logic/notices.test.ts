@@ -45,6 +45,13 @@ test('in the background without permission, a notice is queued as a banner', asy
   expect(select(selectBanners)).toEqual([notice]);
 });
 
+test('a notice that the OS fails to present is queued as a banner', async () => {
+  const { device, dispatch, select } = await startChatApp();
+  device.notices.presentNotice = () => Promise.reject(new Error('scheduleNotificationAsync failed.'));
+  await dispatch(receiveInBackground(notice));
+  expect(select(selectBanners)).toEqual([notice]);
+});
+
 test.each([
   ['message', 'notifyMessages'],
   ['match', 'notifyMatches'],

@@ -25,8 +25,11 @@ export const draftsSlice = createSlice({
     builder.addCase(matchEnded, (drafts, { payload: { matchId } }) => {
       drafts.textByMatchId = omitMatch(drafts.textByMatchId, matchId);
     }),
-  selectors: { selectDraft: ({ textByMatchId }, matchId: string) => textByMatchId[matchId] ?? '' },
+  selectors: {
+    selectDraft: ({ textByMatchId }, matchId: string) => textByMatchId[matchId] ?? '',
+    selectDraftsByMatchId: ({ textByMatchId }) => textByMatchId,
+  },
 });
 
 export const { draftChanged } = draftsSlice.actions;
-export const { selectDraft } = draftsSlice.selectors;
+export const { selectDraft, selectDraftsByMatchId } = draftsSlice.selectors;

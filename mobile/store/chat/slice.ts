@@ -89,7 +89,7 @@ export const chatSlice = createSlice({
     builder
       .addCase(matchEnded, (chat, { payload: { matchId } }) => {
         chat.conversations = chat.conversations.filter((conversation) => conversation.matchId !== matchId);
-        chat.endedMatchIds.push(matchId);
+        if (!chat.endedMatchIds.includes(matchId)) chat.endedMatchIds.push(matchId);
       })
       .addMatcher(isServerEvent('message.state'), (chat, { payload: { conversationId, state, upTo } }) => {
         const conversation = findConversation(chat, conversationId);
@@ -100,6 +100,7 @@ export const chatSlice = createSlice({
         if (!typingConversationIds.includes(conversationId)) typingConversationIds.push(conversationId);
       }),
   selectors: {
+    selectConversations: ({ conversations }) => conversations,
     selectConversation: findConversation,
     selectOpenConversation: (chat) => findConversation(chat, chat.openConversationId),
     selectIsTyping: (chat, conversationId: string) => chat.typingConversationIds.includes(conversationId),
@@ -116,5 +117,10 @@ export const {
   historyTruncated,
   typingExpired,
 } = chatSlice.actions;
-export const { selectConversation, selectOpenConversation, selectIsTyping, selectHasMatchEnded } =
-  chatSlice.selectors;
+export const {
+  selectConversations,
+  selectConversation,
+  selectOpenConversation,
+  selectIsTyping,
+  selectHasMatchEnded,
+} = chatSlice.selectors;

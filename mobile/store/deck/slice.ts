@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { LIMITS, type Card, type SwipeAction } from '@second-take/contract';
 import { isServerEvent, memberBlocked, reconnected } from '@/store/events';
+import { matchEnded } from '@/store/matches/events';
 import type { PersistOptions } from '@/store/persistence';
 import type { Failure } from '@/utils/failure';
 import { deckApi } from './api';
@@ -54,6 +55,10 @@ const findCard = (cards: Card[], userId: string) => cards.find((card) => card.us
 function removeCard(deck: DeckState, userId: string) {
   deck.cards = deck.cards.filter((card) => card.userId !== userId);
   deck.request?.excludedIds.push(userId);
+}
+
+function removePendingMatch(deck: DeckState, matchId: string) {
+  deck.pendingMatchIds = deck.pendingMatchIds.filter((id) => id !== matchId);
 }
 
 function invalidateDeck(deck: DeckState) {
@@ -129,13 +134,14 @@ export const deckSlice = createSlice({
       deck.pendingMatchIds.push(matchId);
     },
     matchModalOpened(deck, { payload: matchId }: PayloadAction<string>) {
-      deck.pendingMatchIds = deck.pendingMatchIds.filter((id) => id !== matchId);
+      removePendingMatch(deck, matchId);
     },
   },
   extraReducers: (builder) =>
     builder
       .addCase(reconnected, invalidateDeck)
       .addCase(memberBlocked, (deck, { payload }) => removeCard(deck, payload.userId))
+      .addCase(matchEnded, (deck, { payload }) => removePendingMatch(deck, payload.matchId))
       .addMatcher(isServerEvent('deck.stale'), invalidateDeck)
       .addMatcher(deckApi.endpoints.getProfile.matchRejected, (deck, { payload, meta }) => {
         if (payload?.code === 'not_found') removeCard(deck, meta.arg.originalArgs.params.userId);

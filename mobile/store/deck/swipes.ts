@@ -2,11 +2,12 @@ import type { Match } from '@second-take/contract';
 import { matchesApi } from '@/store/matches/api';
 import { patchMe, selectMe } from '@/store/me/api';
 import { defineOutbox } from '@/store/outbox/define';
+import { canResendAfter } from '@/store/outbox/rules';
 import type { Sender } from '@/store/outbox/run';
 import { entryRemoved } from '@/store/outbox/slice';
 import { toastShown } from '@/store/toast/slice';
 import type { AppThunk, RootState } from '@/store/types';
-import { isTransient, toFailure, type Failure } from '@/utils/failure';
+import { toFailure, type Failure } from '@/utils/failure';
 import { deckApi } from './api';
 import { cardRestored, cardSwiped, likeLimitReached, matchCreated, type Swipe } from './slice';
 
@@ -27,10 +28,15 @@ export function selectLikesLeft(state: RootState): number | null {
 
 export const selectCanLike = (state: RootState): boolean => selectLikesLeft(state) !== 0;
 
+const selectIsSwipeQueued = (state: RootState, userId: string) =>
+  swipeOutbox.selectEntries(state).some(({ payload }) => payload.card.userId === userId);
+
 /** Queues `swipe` and removes its card. Returns false, and queues nothing, for a like over the limit. */
 export const submitSwipe =
   (swipe: Swipe): AppThunk<boolean> =>
   (dispatch, getState) => {
+    // A second press can arrive before the card has re-rendered.
+    if (selectIsSwipeQueued(getState(), swipe.card.userId)) return true;
     if (swipe.action === 'like' && !selectCanLike(getState())) {
       dispatch(likeLimitReached());
       return false;
@@ -75,7 +81,7 @@ export const sendSwipe: Sender<Swipe> =
       if (match) dispatch(storeMatch(match));
     } catch (error) {
       const failure = toFailure(error);
-      if (isTransient(failure) || failure.code === 'signed_out') throw error;
+      if (canResendAfter(failure)) throw error;
       dispatch(entryRemoved(id));
       dispatch(handleRejectedSwipe(swipe, failure));
     }

@@ -12,6 +12,7 @@ import {
   removeCachedMatch,
 } from './cacheUpdates';
 import { matchEnded } from './events';
+import { recheckUnlistedMatches } from './recheck';
 import { selectListedMatches } from './selectors';
 
 const registerListUpdates: RegisterListeners = (startListening) => {
@@ -47,6 +48,11 @@ const registerMatchEndDetection: RegisterListeners = (startListening) => {
     effect: ({ meta }, { dispatch }) =>
       void dispatch(matchEnded({ matchId: meta.arg.originalArgs.params.id })),
   });
+  startListening({
+    matcher: matchesApi.endpoints.listMatches.matchFulfilled,
+    effect: (_, { dispatch }) => dispatch(recheckUnlistedMatches()),
+  });
+
   startListening({
     matcher: matchesApi.endpoints.getMatch.matchRejected,
     effect({ meta, payload: failure }, { dispatch }) {

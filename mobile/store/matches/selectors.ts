@@ -34,3 +34,9 @@ export const selectUnreadTotal = (state: RootState): number =>
 
 export const selectIsFetchingMatches = (state: RootState): boolean =>
   selectConversationsQuery(state).isLoading || selectNewMatchesQuery(state).isLoading;
+
+/** Whether both lists are loaded up to their last page. */
+export const selectAreAllMatchesListed = (state: RootState): boolean =>
+  [selectConversationsQuery(state), selectNewMatchesQuery(state)].every(
+    ({ isSuccess, hasNextPage }) => isSuccess && !hasNextPage,
+  );

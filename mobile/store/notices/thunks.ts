@@ -46,7 +46,7 @@ const showInApp =
     }
   };
 
-/** Shows `notice` once: as a local notification in the background if permitted, otherwise in the app. */
+/** Shows `notice` once: as a local notification in the background if possible, otherwise in the app. */
 export const receiveNotice =
   (notice: Notice, { isAppActive }: { isAppActive: boolean }): AppThunk =>
   async (dispatch, getState, { services }) => {
@@ -66,6 +66,6 @@ export const receiveNotice =
     const { kind, dateId, matchId } = notice;
     if (kind === 'mutual_yes' && dateId && matchId) dispatch(mutualYesReceived({ dateId, matchId }));
 
-    const isPresented = !isAppActive && (await services.notices.presentNotice(notice));
+    const isPresented = !isAppActive && (await services.notices.presentNotice(notice).catch(() => false));
     dispatch(isPresented ? markNoticesSeen([notice]) : showInApp(notice));
   };

@@ -11,6 +11,10 @@ export function getSendableEntries<Payload>(entries: OutboxEntry<Payload>[]): Ou
   return [...heads.values()].filter(({ status }) => status === 'pending');
 }
 
+/** Includes `signed_out`, which is about the access token and not about the entry. */
+export const canResendAfter = (failure: Failure): boolean =>
+  isTransient(failure) || failure.code === 'signed_out';
+
 type RetryDecision = Pick<OutboxEntry, 'status' | 'attemptCount'> & { delayMs?: number };
 
 /** The next state of `entry` after an attempt that failed while online. */
@@ -19,8 +23,7 @@ export function decideRetry(entry: OutboxEntry, failure: Failure, maxAttempts: n
     const delayMs = Math.max(failure.retryAfterSec ?? 0, 1) * 1000;
     return { status: 'pending', attemptCount: entry.attemptCount, delayMs };
   }
-  // `signed_out` is about the access token, so the entry itself may still be valid.
-  if (!isTransient(failure) && failure.code !== 'signed_out') {
+  if (!canResendAfter(failure)) {
     return { status: 'rejected', attemptCount: entry.attemptCount };
   }
   const attemptCount = entry.attemptCount + 1;

@@ -11,7 +11,6 @@ import { createFakeServer } from '../../mobile/support/fakeServer';
 import { buildMe } from './builders';
 import { createChatBackend } from './chatBackend';
 import { createFakeDevice } from './fakeDevice';
-import { createFakeNotices } from './fakeNotices';
 import { startStore } from './startStore';
 
 /** The default is enough for a few socket round trips. */
@@ -23,7 +22,7 @@ export function createChatEnvironment({ me = buildMe() } = {}) {
     backend,
     emitter: backend.emitter,
     server: createFakeServer({ getMe: me, ...backend.handlers }),
-    device: { ...createFakeDevice({ signedIn: true }), notices: createFakeNotices() },
+    device: createFakeDevice({ signedIn: true }),
   };
 }
 

@@ -1,3 +1,5 @@
+import { createFakeNotices } from './fakeNotices';
+
 function createMemoryStore(entries = {}) {
   const values = new Map(Object.entries(entries));
   return {
@@ -23,6 +25,7 @@ export function createFakeDevice({ signedIn = false } = {}) {
   return {
     storage: createMemoryStore(),
     secureStorage: createMemoryStore(signedIn ? { 'second-take.tokens': tokens } : {}),
+    notices: createFakeNotices(),
     reminders: createFakeReminders(),
     resetMediaCache: async () => undefined,
     subscribeToNetwork(listener) {
