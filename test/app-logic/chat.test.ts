@@ -179,6 +179,31 @@ describe('history', () => {
   });
 });
 
+describe('after an outage in which a match ended', () => {
+  async function getStoredTextAfterOutage() {
+    const { backend, device, emitter, dispatch, openChat } = await startChatApp();
+    for (const chat of backend.chats) {
+      openChat(chat);
+      backend.sendIncomingMessage(chat, `Message from ${chat.profile.displayName}`);
+      dispatch(draftChanged({ matchId: chat.id, text: `Draft to ${chat.profile.displayName}` }));
+    }
+    await advanceTime();
+
+    backend.chats = [backend.noor];
+    emitter.dropConnection();
+    await advanceTime();
+    return [...device.storage.values.values()].join();
+  }
+
+  test('its messages and draft are erased from storage', async () => {
+    expect(await getStoredTextAfterOutage()).not.toContain('Maya');
+  });
+
+  test('the draft of another match is kept', async () => {
+    expect(await getStoredTextAfterOutage()).toContain('Draft to Noor');
+  });
+});
+
 test('a double tap on Send queues the draft once', async () => {
   const { backend, dispatch, getQueuedMessages } = await startChatApp();
   dispatch(draftChanged({ matchId: backend.maya.id, text: 'Hello' }));

@@ -10,7 +10,6 @@ import { createFakeServer } from '../mobile/support/fakeServer';
 import { buildCard, buildId } from './support/builders';
 import { buildDate, getIsoTime } from './support/dateBuilders';
 import { createFakeDevice } from './support/fakeDevice';
-import { createFakeNotices } from './support/fakeNotices';
 import { startStore } from './support/startStore';
 
 const DATE_IDS = { dateId: buildId(300), matchId: buildId(100) };
@@ -20,7 +19,7 @@ const buildPage = (items) => ({ items, nextCursor: null });
 
 async function startDatesStore(dates = [], device = createFakeDevice({ signedIn: true })) {
   const server = createFakeServer({ listDates: buildPage(dates), block: null });
-  const app = await startStore({ ...device, notices: createFakeNotices(), apiUrl: 'http://server.invalid' });
+  const app = await startStore({ ...device, apiUrl: 'http://server.invalid' });
   await app.dispatch(datesApi.endpoints.listDates.initiate(ALL_MATCHES));
   return { ...app, server, device };
 }
@@ -73,6 +72,18 @@ describe('device reminders', () => {
   test('fetching the dates schedules their reminders', async () => {
     const { device } = await startDatesStore([buildDate()]);
     expect(device.reminders.scheduled).toMatchObject([{ dateId: buildDate().id }]);
+  });
+
+  test('a date on a later page also gets its reminder', async () => {
+    const { device, server, dispatch } = await startDatesStore();
+    server.handlers.listDates = ({ query }) =>
+      query.cursor === 'next'
+        ? buildPage([buildDate({ id: buildId(301) })])
+        : { items: [buildDate()], nextCursor: 'next' };
+
+    await dispatch(datesApi.endpoints.listDates.initiate(ALL_MATCHES, { forceRefetch: true }));
+
+    expect(device.reminders.scheduled).toMatchObject([{ dateId: buildId(300) }, { dateId: buildId(301) }]);
   });
 
   test('a date that the other member cancels loses its reminder', async () => {

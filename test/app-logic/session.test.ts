@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { networkChanged, selectIsOnline } from '@/store/connection/slice';
 import { devicePreferencesChanged, selectSound, selectTheme } from '@/store/device/slice';
 import { serverEventReceived } from '@/store/events';
@@ -15,13 +15,13 @@ import { buildMe } from './support/builders';
 const notes = defineOutbox({ kind: 'note', getPartitionKey: () => 'only', maxAttempts: 5 });
 const { getMe, updateProfile } = meMutationsApi.endpoints;
 
-async function startSignedInApp() {
+async function startSignedInApp(services = {}) {
   const server = await startAccountServer();
-  const device = { ...createFakeDevice(), apiUrl: server.url };
+  const device = { ...createFakeDevice(), ...services, apiUrl: server.url };
   const app = await startStore(device);
   await app.dispatch(logIn(ANA));
-  const restartApp = async (running) => {
-    await running.closeStore();
+  const restartApp = async (runningApp) => {
+    await runningApp.closeStore();
     return startStore(device);
   };
   return { server, app, restartApp, readStorage: () => [...device.storage.values.values()].join() };
@@ -50,16 +50,16 @@ test('after Ana signs out, Ben sees and sends nothing of hers, and his own queue
   expect([app.select(selectMe), getQueuedPayloads(app)]).toEqual([undefined, []]);
   await app.dispatch(logIn(BEN));
   app.dispatch(notes.enqueue('from Ben'));
-  const reopened = await restartApp(app);
+  const restartedApp = await restartApp(app);
 
   expect(readStorage()).not.toMatch(/from Ana|ana@example/);
-  expect(reopened.select(selectMe).email).toBe(BEN.email);
-  expect(recordSends(reopened)).toEqual(['from Ben']);
+  expect(restartedApp.select(selectMe).email).toBe(BEN.email);
+  expect(recordSends(restartedApp)).toEqual(['from Ben']);
 });
 
 test.each([
   ['keeps the queue for that member', ANA, ['from Ana']],
-  ['wipes the queue for anyone else', BEN, []],
+  ['clears the queue for anyone else', BEN, []],
 ])('a forced sign-out %s', async (_, nextMember, expected) => {
   const { server, app, restartApp, readStorage } = await startSignedInApp();
   app.dispatch(notes.enqueue('from Ana'));
@@ -67,13 +67,13 @@ test.each([
   await refetchMe(app);
   expect(app.select(selectStage)).toBe('signedOut');
 
-  const reopened = await restartApp(app);
-  const sent = recordSends(reopened);
+  const restartedApp = await restartApp(app);
+  const sent = recordSends(restartedApp);
   expect(sent).toEqual([]);
   expect(readStorage()).not.toContain(ANA.email);
-  await reopened.dispatch(logIn(nextMember));
+  await restartedApp.dispatch(logIn(nextMember));
 
-  await expect.poll(() => getQueuedPayloads(reopened)).toEqual([]);
+  await expect.poll(() => getQueuedPayloads(restartedApp)).toEqual([]);
   expect(sent).toEqual(expected);
 });
 
@@ -88,9 +88,29 @@ test('a restart keeps the theme and resets the sound', async () => {
   const { app, restartApp } = await startSignedInApp();
   app.dispatch(devicePreferencesChanged({ theme: 'light', sound: true }));
 
-  const reopened = await restartApp(app);
+  const restartedApp = await restartApp(app);
 
-  expect([selectTheme, selectSound].map(reopened.select)).toEqual(['light', false]);
+  expect([selectTheme, selectSound].map(restartedApp.select)).toEqual(['light', false]);
+});
+
+test('signing out deletes cached media', async () => {
+  const resetMediaCache = vi.fn();
+  const { app } = await startSignedInApp({ resetMediaCache });
+  resetMediaCache.mockClear();
+
+  await app.dispatch(signOut());
+
+  await vi.waitFor(() => expect(resetMediaCache).toHaveBeenCalled(), { timeout: 20_000 });
+});
+
+test('signing out deletes the data export', async () => {
+  const deleteSharedFiles = vi.fn();
+  const { app } = await startSignedInApp({ sharing: { deleteSharedFiles } });
+  deleteSharedFiles.mockClear();
+
+  await app.dispatch(signOut());
+
+  expect(deleteSharedFiles).toHaveBeenCalledOnce();
 });
 
 test('signing out works offline', async () => {
@@ -98,12 +118,12 @@ test('signing out works offline', async () => {
   server.down = true;
 
   await app.dispatch(signOut());
-  const reopened = await restartApp(app);
+  const restartedApp = await restartApp(app);
 
-  expect(reopened.select(selectStage)).toBe('signedOut');
+  expect(restartedApp.select(selectStage)).toBe('signedOut');
 });
 
-test('the cache outlasts offline restarts, even one in mid-request, and is refreshed on reconnecting', async () => {
+test('the cache persists across offline restarts, also during a request, and is refreshed on reconnecting', async () => {
   const { server, app, restartApp } = await startSignedInApp();
   server.down = true;
   void refetchMe(app);

@@ -3,6 +3,7 @@ import * as Notifications from 'expo-notifications';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import { NOTIFICATION_CHANNEL_ID } from '@/services/notices/channel';
+import { deviceNotices } from '@/services/notices/device';
 import { deviceReminders } from '@/services/reminders/device';
 import { deviceSharing } from '@/services/sharing/device';
 
@@ -36,6 +37,12 @@ describe('deviceReminders', () => {
     ]);
   });
 
+  test('the server’s reminder for the same date does not add a second notification', async () => {
+    await deviceReminders.replaceReminders([REMINDER]);
+    await deviceNotices.presentNotice({ id: 'notice-1', kind: 'rating_reminder', dateId: REMINDER.dateId });
+    expect(mockRequests.size).toBe(1);
+  });
+
   test('cancels only rating reminders', async () => {
     mockRequests.set('other', { identifier: 'other' });
     await deviceReminders.replaceReminders([REMINDER]);
@@ -60,6 +67,16 @@ describe('deviceSharing', () => {
     const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'dismissedAction' });
     await deviceSharing.shareText('I’m meeting Inês.');
     expect(share).toHaveBeenCalledWith({ message: 'I’m meeting Inês.' });
+  });
+
+  test('deleteSharedFiles deletes a shared file', async () => {
+    await deviceSharing.shareFile({ fileName: 'export.json', mimeType: 'application/json', content: '{}' });
+    const [uri] = shareAsync.mock.lastCall;
+    expect(new File(uri).exists).toBe(true);
+
+    deviceSharing.deleteSharedFiles();
+
+    expect(new File(uri).exists).toBe(false);
   });
 
   test('shares the latest content when a file name is reused', async () => {

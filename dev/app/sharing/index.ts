@@ -14,4 +14,7 @@ export const browserSharing: Sharing = {
     link.click();
     return Promise.resolve();
   },
+
+  // A download leaves no copy in the app.
+  deleteSharedFiles: () => undefined,
 };

@@ -1,6 +1,7 @@
 import { Notice } from '@second-take/contract';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { getReminderIdentifier } from '@/services/reminders/device';
 import { createNotificationChannel, NOTIFICATION_CHANNEL_ID } from './channel';
 import { createLocalPushGateway } from './localPushGateway';
 import type { Notices } from './types';
@@ -24,7 +25,8 @@ export const deviceNotices: Notices = {
     if (!granted) return false;
     await createNotificationChannel();
     await Notifications.scheduleNotificationAsync({
-      identifier: id,
+      // The server's reminder replaces the one that this device scheduled for the same date.
+      identifier: kind === 'rating_reminder' && dateId ? getReminderIdentifier(dateId) : id,
       content: { title, body, sound: true, data: { kind, matchId, dateId } },
       trigger: { channelId: NOTIFICATION_CHANNEL_ID },
     });

@@ -11,6 +11,8 @@ import type { Reminders } from './types';
 
 const IDENTIFIER_PREFIX = 'rating-reminder:';
 
+export const getReminderIdentifier = (dateId: string): string => IDENTIFIER_PREFIX + dateId;
+
 async function cancelReminders() {
   const identifiers = (await getAllScheduledNotificationsAsync())
     .map(({ identifier }) => identifier)
@@ -20,7 +22,7 @@ async function cancelReminders() {
 
 const scheduleReminder = ({ dateId, matchId, dueAt }: RatingReminder) =>
   scheduleNotificationAsync({
-    identifier: IDENTIFIER_PREFIX + dateId,
+    identifier: getReminderIdentifier(dateId),
     // The text appears on the lock screen, so it contains no name.
     content: {
       title: 'How was your date?',

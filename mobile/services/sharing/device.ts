@@ -1,7 +1,9 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import type { Sharing } from './types';
+
+const getShareDirectory = () => new Directory(Paths.cache, 'shared');
 
 export const deviceSharing: Sharing = {
   async shareText(text) {
@@ -9,10 +11,17 @@ export const deviceSharing: Sharing = {
   },
 
   async shareFile({ fileName, mimeType, content }) {
-    // The file stays in the cache: on Android, the receiving app may read it after `shareAsync` resolves.
-    const file = new File(Paths.cache, fileName);
+    const directory = getShareDirectory();
+    directory.create({ idempotent: true });
+    // The file is not deleted here: on Android, the receiving app may read it after `shareAsync` resolves.
+    const file = new File(directory, fileName);
     file.create({ overwrite: true });
     file.write(content);
     await shareAsync(file.uri, { mimeType });
+  },
+
+  deleteSharedFiles() {
+    const directory = getShareDirectory();
+    if (directory.exists) directory.delete();
   },
 };

@@ -8,4 +8,6 @@ interface SharedFile {
 export interface Sharing {
   shareText: (text: string) => Promise<void>;
   shareFile: (file: SharedFile) => Promise<void>;
+  /** Deletes the copies that `shareFile` left on this device. */
+  deleteSharedFiles: () => void;
 }

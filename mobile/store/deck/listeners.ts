@@ -1,9 +1,8 @@
 import type { Me } from '@second-take/contract';
 import { api } from '@/store/api';
 import { selectIsOnline } from '@/store/connection/slice';
-import { isServerEvent, signedOut } from '@/store/events';
+import { isServerEvent } from '@/store/events';
 import { meMutationsApi, selectMe } from '@/store/me/api';
-import { selectIsSignedIn } from '@/store/session/slice';
 import { toastShown } from '@/store/toast/slice';
 import type { RegisterListeners, RootState } from '@/store/types';
 import { toFailure } from '@/utils/failure';
@@ -12,7 +11,6 @@ import { searchCriteriaChanged } from './slice';
 import { swipeOutbox } from './swipes';
 
 const OUTBOX_FLUSH_TIMEOUT_MS = 10_000;
-const PLAYER_RELEASE_DELAY_MS = 1000;
 
 const serializeCriteria = ({ preferences, profile }: Me) => JSON.stringify([preferences, profile.place]);
 
@@ -39,15 +37,6 @@ export const registerDeckListeners: RegisterListeners = (startListening) => {
     matcher: isServerEvent('deck.stale', 'match.ended'),
     effect(_, { dispatch }) {
       dispatch(api.util.invalidateTags(['Profile']));
-    },
-  });
-
-  startListening({
-    // Also dispatched at each launch without a session, which includes the first one.
-    actionCreator: signedOut,
-    async effect(_, listener) {
-      await listener.delay(PLAYER_RELEASE_DELAY_MS);
-      if (!selectIsSignedIn(listener.getState())) await listener.extra.services.resetMediaCache();
     },
   });
 

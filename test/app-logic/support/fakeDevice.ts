@@ -27,6 +27,7 @@ export function createFakeDevice({ signedIn = false } = {}) {
     secureStorage: createMemoryStore(signedIn ? { 'second-take.tokens': tokens } : {}),
     notices: createFakeNotices(),
     reminders: createFakeReminders(),
+    sharing: { deleteSharedFiles: () => undefined },
     resetMediaCache: async () => undefined,
     subscribeToNetwork(listener) {
       listeners.add(listener);

@@ -2,9 +2,8 @@ import { userEvent } from '@testing-library/react-native';
 import { DeviceDateInput } from '@/services/core/DeviceDateInput';
 import { createFakeDevice } from '../../app-logic/support/fakeDevice';
 import { buildMe } from '../../app-logic/support/builders';
-import { createFakeCapture } from './capture';
+import { createFakeCapture } from '../../app-logic/support/fakeCapture';
 import { createFakeServer } from './fakeServer';
-import { createFakeNotices } from '../../app-logic/support/fakeNotices';
 import { createFakeRealtime } from './realtime';
 import { createFakeSharing } from './sharing';
 
@@ -18,7 +17,6 @@ export function createTestEnvironment({ me = buildMe(), handlers = {}, services 
       apiUrl: 'http://server.invalid',
       DateInput: DeviceDateInput,
       capture: createFakeCapture(),
-      notices: createFakeNotices(),
       realtime: createFakeRealtime(),
       sharing: createFakeSharing(),
       billing: null,

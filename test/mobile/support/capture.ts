@@ -1,1 +1,0 @@
-export { createFakeCapture } from '../../app-logic/support/fakeCapture';
