@@ -6,19 +6,19 @@ import { toFailure } from '@/utils/failure';
 /** Wraps `action` as a press handler that ignores concurrent calls and shows errors as a toast. */
 export function useAsyncAction<Input extends unknown[]>(action: (...input: Input) => Promise<unknown>) {
   const dispatch = useAppDispatch();
-  const running = useRef(false);
+  const isRunning = useRef(false);
   const [busy, setBusy] = useState(false);
 
   async function runAction(...input: Input) {
-    if (running.current) return;
-    running.current = true;
+    if (isRunning.current) return;
+    isRunning.current = true;
     setBusy(true);
     try {
       await action(...input);
     } catch (error) {
       dispatch(toastShown(toFailure(error).message, 'error'));
     }
-    running.current = false;
+    isRunning.current = false;
     setBusy(false);
   }
 

@@ -5,11 +5,11 @@ import { selectMe } from '@/store/me/api';
 
 /** The signed-in member. After sign-out it returns the last value until the screen unmounts. */
 export function useMe(): Me {
-  const current = useAppSelector(selectMe);
-  const [lastKnown, setLastKnown] = useState(current);
-  if (current && current !== lastKnown) setLastKnown(current);
+  const cachedMe = useAppSelector(selectMe);
+  const [lastKnownMe, setLastKnownMe] = useState(cachedMe);
+  if (cachedMe && cachedMe !== lastKnownMe) setLastKnownMe(cachedMe);
 
-  const me = current ?? lastKnown;
+  const me = cachedMe ?? lastKnownMe;
   if (!me) throw new Error('useMe requires a cached GET /me response.');
   return me;
 }

@@ -4,11 +4,11 @@ import { useReducedMotion as useInitialReducedMotion } from 'react-native-reanim
 
 /** The system reduce-motion setting, which disables autoplay and decorative animation. */
 export function useReducedMotion(): boolean {
-  const [reduced, setReduced] = useState(useInitialReducedMotion());
+  const [isMotionReduced, setIsMotionReduced] = useState(useInitialReducedMotion());
   useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then(setReduced);
-    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setReduced);
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
+    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsMotionReduced);
     return () => subscription.remove();
   }, []);
-  return reduced;
+  return isMotionReduced;
 }

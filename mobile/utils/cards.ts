@@ -8,13 +8,14 @@ import {
   type Media,
 } from '@second-take/contract';
 import { INTENT_LABELS } from '@/constants/labels';
+import type { TrimRange } from './trimRange';
 
 /** A served intro, or a clip on the device, which has no poster. */
 export interface PlayableIntro extends Omit<Intro, 'id' | 'posterUrl' | 'thumbhash'> {
   posterUrl?: string;
   thumbhash?: string;
   /** The part of an untrimmed clip to loop. `durationSec` is then the length of that part. */
-  range?: { startSec: number; endSec: number };
+  range?: TrimRange;
 }
 
 export type PlayableCard = Omit<Card, 'video'> & { video: PlayableIntro | null };

@@ -28,6 +28,10 @@ export class ApiError extends Error {
 export const toFailure = (error: unknown): Failure =>
   error instanceof ApiError ? error.failure : (failureSchema.safeParse(error).data ?? UNEXPECTED);
 
+/** The message for the `error` of an RTK Query hook, or undefined if there is no error. */
+export const getErrorMessage = (error: unknown): string | undefined =>
+  error === undefined ? undefined : toFailure(error).message;
+
 const TRANSIENT_CODES = new Set<Failure['code']>(['unreachable', 'unavailable', 'internal', 'too_fast']);
 
 /** Whether a retry of the same request may succeed. */

@@ -10,7 +10,7 @@ import { createFakeDevice } from './support/fakeDevice';
 import { startStore } from './support/startStore';
 import { buildMe } from './support/builders';
 
-// These tests decide when the server is back.
+// These tests decide when the server is reachable.
 vi.mock('@/store/connection/thunks', () => ({ checkConnection: () => async () => undefined }));
 
 beforeEach(() => void vi.useFakeTimers());
@@ -89,7 +89,7 @@ test('a rejected entry keeps its failure and does not block its partition', asyn
   expect(app.getEntries()).toMatchObject([{ status: 'rejected', failure: { code: 'invalid' } }]);
 });
 
-test('a rate limit only delays, however often it comes', async () => {
+test('a rate limit delays an entry without counting towards maxAttempts', async () => {
   const app = await startOutbox((_, attempt) => {
     if (attempt <= 6) throw createApiError('too_fast', { retryAfterSec: 10 });
   });
@@ -98,7 +98,7 @@ test('a rate limit only delays, however often it comes', async () => {
   expect(app.attempts.slice(-3)).toEqual(['a1@50', 'a1@60', 'a2@60']);
 });
 
-test('offline, entries wait as pending, and go at once on reconnecting', async () => {
+test('offline, entries wait as pending, and are sent without backoff after reconnecting', async () => {
   const app = await startOutbox((entry, attempt) => attempt <= 4 && createFailingSender('a1')(entry));
   app.enqueue('a1', 'a2');
   await advanceSeconds(8);
@@ -120,7 +120,7 @@ const outcomes = fc.array(fc.constantFrom('acked', 'lost', 'lost', 'ack lost', '
   size: 'max',
 });
 
-test('under any losses, outages and restarts, each partition arrives whole and in order', async () => {
+test('under any losses, outages and restarts, each partition arrives complete and in order', async () => {
   const property = fc.asyncProperty(steps, outcomes, async (script, [...remainingOutcomes]) => {
     const stored = new Map();
     async function deliverEntry({ id, payload }) {

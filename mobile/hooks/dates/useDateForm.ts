@@ -7,7 +7,7 @@ import { useCancelDateMutation, useLogDateMutation, useMoveDateMutation } from '
 import { useAppDispatch } from '@/store/hooks';
 import { toastShown } from '@/store/toast/slice';
 import { formatDatePlan } from '@/utils/dates';
-import { toFailure } from '@/utils/failure';
+import { getErrorMessage } from '@/utils/failure';
 import { fromWallClock, toWallClock } from '@/utils/wallClock';
 
 const dateFormSchema = DatePlan.extend({
@@ -62,6 +62,6 @@ export function useDateForm(matchId: string, existingDate?: DateEvent) {
     hasUnsavedChanges: form.dirty && !form.busy && !isCancelling,
     cancelDate,
     isCancelling,
-    cancellationError: cancellation.error && toFailure(cancellation.error).message,
+    cancellationError: getErrorMessage(cancellation.error),
   };
 }

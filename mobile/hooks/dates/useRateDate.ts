@@ -4,7 +4,7 @@ import { useRateDateMutation } from '@/store/dates/api';
 import { mutualYesReceived } from '@/store/dates/slice';
 import { useAppDispatch } from '@/store/hooks';
 import { toastShown } from '@/store/toast/slice';
-import { toFailure } from '@/utils/failure';
+import { getErrorMessage } from '@/utils/failure';
 
 /** Saves an answer and returns to the chat. After `no`, the screen stays open to offer Unmatch and Report. */
 export function useRateDate({ id: dateId, matchId, mutual: wasMutual }: DateEvent, hasMatchEnded: boolean) {
@@ -31,6 +31,6 @@ export function useRateDate({ id: dateId, matchId, mutual: wasMutual }: DateEven
     closeScreen,
     pendingAnswer: isLoading ? originalArgs?.body.answer : undefined,
     hasAnsweredNo: ratedDate?.myAnswer === 'no',
-    errorMessage: error && toFailure(error).message,
+    errorMessage: getErrorMessage(error),
   };
 }

@@ -3,7 +3,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppDispatch } from '@/store/hooks';
 import { useDecideReportMutation } from '@/store/moderation/api';
 import { toastShown } from '@/store/toast/slice';
-import { toFailure } from '@/utils/failure';
+import { getErrorMessage, toFailure } from '@/utils/failure';
 import { VERDICT_RESULT_LABELS } from '@/utils/moderation';
 
 /** Sends a verdict. `onClosed` is called once the report is closed, also if another moderator closed it first. */
@@ -25,5 +25,5 @@ export function useDecideReport(reportId: string, onClosed: () => void) {
     }
   }
 
-  return { decideReport, isDeciding: isLoading, errorMessage: error && toFailure(error).message };
+  return { decideReport, isDeciding: isLoading, errorMessage: getErrorMessage(error) };
 }

@@ -1,5 +1,5 @@
 import { useUndoModerationActionMutation } from '@/store/moderation/api';
-import { toFailure } from '@/utils/failure';
+import { getErrorMessage } from '@/utils/failure';
 
 export function useUndoAction(actionId: string, onUndone: () => void) {
   const [requestUndo, { isLoading, error }] = useUndoModerationActionMutation();
@@ -9,5 +9,5 @@ export function useUndoAction(actionId: string, onUndone: () => void) {
     if (!result.error) onUndone();
   }
 
-  return { undoAction, isUndoing: isLoading, errorMessage: error && toFailure(error).message };
+  return { undoAction, isUndoing: isLoading, errorMessage: getErrorMessage(error) };
 }

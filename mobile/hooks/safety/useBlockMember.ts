@@ -2,7 +2,7 @@ import { CommonActions } from '@react-navigation/native';
 import type { Routes } from '@/constants/routes';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useBlockMemberMutation } from '@/store/safety/api';
-import { toFailure } from '@/utils/failure';
+import { getErrorMessage } from '@/utils/failure';
 
 // `Report` is not listed, because it shows its confirmation after the block.
 const ROUTES_CLOSED_BY_BLOCK = new Set<keyof Routes>([
@@ -34,7 +34,7 @@ export function useBlockMember(userId: string, onBlocked?: () => void) {
     blockMember,
     isBlocking: isLoading,
     isBlocked: isSuccess,
-    errorMessage: error && toFailure(error).message,
+    errorMessage: getErrorMessage(error),
   };
 }
 

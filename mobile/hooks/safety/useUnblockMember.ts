@@ -1,5 +1,5 @@
 import { useUnblockMemberMutation } from '@/store/safety/api';
-import { toFailure } from '@/utils/failure';
+import { getErrorMessage } from '@/utils/failure';
 
 export function useUnblockMember(userId: string, onUnblocked: () => void) {
   const [requestUnblock, { isLoading, error }] = useUnblockMemberMutation();
@@ -9,5 +9,5 @@ export function useUnblockMember(userId: string, onUnblocked: () => void) {
     if (!result.error) onUnblocked();
   }
 
-  return { unblockMember, isUnblocking: isLoading, errorMessage: error && toFailure(error).message };
+  return { unblockMember, isUnblocking: isLoading, errorMessage: getErrorMessage(error) };
 }

@@ -22,10 +22,10 @@ const FONT_FILES = {
 
 /** True once fonts and persisted state have loaded. Hides the splash screen at that point. */
 export function useAppReady(): boolean {
-  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
-  const ready = useAppSelector(selectIsRestored) && (fontsLoaded || fontError !== null);
+  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  const isReady = useAppSelector(selectIsRestored) && (areFontsLoaded || fontError !== null);
   useEffect(() => {
-    if (ready) SplashScreen.hide();
-  }, [ready]);
-  return ready;
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+  return isReady;
 }

@@ -6,9 +6,9 @@ import { syncTimeZone } from '@/store/me/thunks';
 
 export function useTimeZoneSync(): void {
   const dispatch = useAppDispatch();
-  const active = useAppIsActive();
-  const online = useAppSelector(selectIsOnline);
+  const isAppActive = useAppIsActive();
+  const isOnline = useAppSelector(selectIsOnline);
   useEffect(() => {
-    if (active && online) void dispatch(syncTimeZone());
-  }, [active, online, dispatch]);
+    if (isAppActive && isOnline) void dispatch(syncTimeZone());
+  }, [isAppActive, isOnline, dispatch]);
 }

@@ -7,7 +7,7 @@ import { checkConnection } from './thunks';
 
 export const registerConnectionListeners: RegisterListeners = (startListening) => {
   startListening({
-    predicate: (_, state, before) => selectIsOnline(state) !== selectIsOnline(before),
+    predicate: (_, state, previousState) => selectIsOnline(state) !== selectIsOnline(previousState),
     async effect(_, listener) {
       listener.cancelActiveListeners();
       for (let failureCount = 1; !selectIsOnline(listener.getState()); failureCount++) {

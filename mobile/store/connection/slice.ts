@@ -2,19 +2,19 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export const connectionSlice = createSlice({
   name: 'connection',
-  // `hasNetwork` is what the OS reports. Only a server response sets `online` to true.
-  initialState: { online: true, hasNetwork: true },
+  // `hasNetwork` is what the OS reports. Only a server response sets `isOnline` to true.
+  initialState: { isOnline: true, hasNetwork: true },
   reducers: {
     reachabilityChanged(connection, { payload: isReachable }: PayloadAction<boolean>) {
-      connection.online = isReachable;
+      connection.isOnline = isReachable;
     },
     networkChanged(connection, { payload: hasNetwork }: PayloadAction<boolean>) {
       connection.hasNetwork = hasNetwork;
-      connection.online &&= hasNetwork;
+      connection.isOnline &&= hasNetwork;
     },
   },
   selectors: {
-    selectIsOnline: ({ online }) => online,
+    selectIsOnline: ({ isOnline }) => isOnline,
     selectHasNetwork: ({ hasNetwork }) => hasNetwork,
   },
 });
