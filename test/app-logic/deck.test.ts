@@ -16,7 +16,8 @@ import { matchEnded } from '@/store/matches/events';
 import { meMutationsApi } from '@/store/me/api';
 import { selectToast } from '@/store/toast/slice';
 import { buildErrorReply } from '../mobile/support/fakeServer';
-import { buildMe } from './support/builders';
+import { buildMatch, buildMe } from './support/builders';
+import { buildMessage } from './support/chatBackend';
 import { createDeckServer, flushRequests, startDeck } from './support/startDeck';
 
 async function setUpDeck(candidateCount, meOverrides = {}) {
@@ -63,6 +64,30 @@ test('a double press on Like sends one swipe', async () => {
   await flushRequests();
 
   expect(server.getRequests('swipe')).toHaveLength(1);
+});
+
+test('a like is sent after a queued pass on the same member', async () => {
+  const { server, deck } = await setUpDeck(2);
+  const [card] = deck.select(selectCards);
+
+  deck.dispatch(submitSwipe({ card, action: 'pass' }));
+  deck.dispatch(submitSwipe({ card, action: 'like' }));
+  await flushRequests();
+
+  expect(server.getRequests('swipe').map(({ body }) => body.action)).toEqual(['pass', 'like']);
+});
+
+test.each([
+  ['opens for a new match', null, buildMatch().id],
+  ['does not open for a match that has messages', buildMessage(1), undefined],
+])('after a like, the Match Modal %s', async (_, lastMessage, expectedMatchId) => {
+  const { server, deck } = await setUpDeck(1);
+  server.handlers.swipe = { match: buildMatch({ lastMessage }), likesLeft: 24 };
+
+  deck.swipeTopCard('like');
+  await flushRequests();
+
+  expect(deck.select(selectPendingMatchId)).toBe(expectedMatchId);
 });
 
 test('the Match Modal does not open for a match that has ended', async () => {

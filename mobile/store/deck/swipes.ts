@@ -28,15 +28,17 @@ export function selectLikesLeft(state: RootState): number | null {
 
 export const selectCanLike = (state: RootState): boolean => selectLikesLeft(state) !== 0;
 
-const selectIsSwipeQueued = (state: RootState, userId: string) =>
-  swipeOutbox.selectEntries(state).some(({ payload }) => payload.card.userId === userId);
+const selectIsSwipeQueued = (state: RootState, { card, action }: Swipe) =>
+  swipeOutbox
+    .selectEntries(state)
+    .some(({ payload }) => payload.card.userId === card.userId && payload.action === action);
 
 /** Queues `swipe` and removes its card. Returns false, and queues nothing, for a like over the limit. */
 export const submitSwipe =
   (swipe: Swipe): AppThunk<boolean> =>
   (dispatch, getState) => {
     // A second press can arrive before the card has re-rendered.
-    if (selectIsSwipeQueued(getState(), swipe.card.userId)) return true;
+    if (selectIsSwipeQueued(getState(), swipe)) return true;
     if (swipe.action === 'like' && !selectCanLike(getState())) {
       dispatch(likeLimitReached());
       return false;
@@ -78,7 +80,8 @@ export const sendSwipe: Sender<Swipe> =
       // Both updates happen in one tick, so that `selectLikesLeft` never renders this like twice.
       dispatch(patchMe({ likesLeft }));
       dispatch(entryRemoved(id));
-      if (match) dispatch(storeMatch(match));
+      // A repeated like from Views returns the existing match, which may already have a conversation.
+      if (match && !match.lastMessage) dispatch(storeMatch(match));
     } catch (error) {
       const failure = toFailure(error);
       if (canResendAfter(failure)) throw error;
