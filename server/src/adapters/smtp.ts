@@ -2,18 +2,30 @@ import { createTransport } from 'nodemailer';
 import type { Mailer } from '../platform/ports';
 
 // A member is waiting for the answer, so a silent mail server must fail quickly.
-const PATIENCE_MS = 8000;
+const TIMEOUT_MS = 8000;
+
+/** nodemailer copies the server's reply into the error message, and a reply can quote the address or the code. */
+function rethrowWithoutReply(
+  error: Error & { command?: string; response?: string; responseCode?: number },
+): never {
+  if (!error.response) throw error;
+  throw new Error(
+    `The SMTP server rejected ${String(error.command)} with status ${String(error.responseCode)}.`,
+  );
+}
 
 export function smtpMailer(url: string, from: string): Mailer {
   const transport = createTransport({
     url,
-    connectionTimeout: PATIENCE_MS,
-    greetingTimeout: PATIENCE_MS,
-    socketTimeout: PATIENCE_MS,
+    connectionTimeout: TIMEOUT_MS,
+    greetingTimeout: TIMEOUT_MS,
+    socketTimeout: TIMEOUT_MS,
   });
   return {
     async send({ to, subject, text }) {
-      await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
+      await transport
+        .sendMail({ from, to: { name: '', address: to }, subject, text })
+        .catch(rethrowWithoutReply);
     },
   };
 }

@@ -1,5 +1,8 @@
+import { once } from 'node:events';
 import { endpoints } from '@second-take/contract';
-import { expect, test } from 'vitest';
+import { SMTPServer } from 'smtp-server';
+import { expect, onTestFinished, test } from 'vitest';
+import { smtpMailer } from '../../../server/src/adapters/smtp';
 import { readSettings } from '../../../server/src/platform/settings';
 import { serverForFile } from '../../support/server-for-file';
 
@@ -58,4 +61,22 @@ test('the OpenAPI document has an operation for every endpoint and for the socke
   expect(operations.map(({ operationId }) => operationId).sort()).toEqual(
     [...Object.keys(endpoints), 'openSocket'].sort(),
   );
+});
+
+test('the error for a rejected mail omits the SMTP reply, which quotes the address', async () => {
+  const smtp = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    onRcptTo: ({ address }, _session, done) => done(new Error(`<${address}> is unknown`)),
+  });
+  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => smtp.close());
+  const mailer = smtpMailer(`smtp://127.0.0.1:${smtp.server.address().port}`, 'hello@example.com');
+
+  await expect(
+    mailer.send({ to: 'ana@example.com', subject: 'Subject', text: 'Text' }),
+  ).rejects.toMatchObject({
+    message: 'The SMTP server rejected RCPT TO with status 550.',
+  });
 });
