@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { notify } from '../../../server/src/features/notices';
 import { mailUnreadActivity } from '../../../server/src/features/notices/activity-mail';
@@ -162,4 +163,16 @@ test('a stored view notice is hidden once the subscription expires', async () =>
   expect(await listNotices(subscriber)).toMatchObject([{ kind: 'view' }]);
   server.clock.advance(DAY);
   expect(await listNotices(subscriber)).toEqual([]);
+});
+
+test('a page of newer hidden notices does not displace a visible one', async () => {
+  const member = await addMember(server);
+  const notice = { userId: member.id, title: 'Title', body: 'Body' };
+  await notify(server.ctx, { ...notice, kind: 'moderation' });
+  server.clock.advance(HOUR);
+  // A distinct dateId keeps each notice from replacing the previous one.
+  for (let count = 0; count < 50; count++)
+    await notify(server.ctx, { ...notice, kind: 'match', dateId: randomUUID() });
+  await member.api.updateSettings({ body: { notifyMatches: false } });
+  expect(await listNotices(member)).toMatchObject([{ kind: 'moderation' }]);
 });

@@ -1,31 +1,33 @@
 import type { Notice } from '@second-take/contract';
+import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import { DAY, earlier } from '../../platform/time';
 import { isSubscriber } from '../subscriptions';
 import { isShowable, RATING_KINDS } from './rules';
 
-const LISTED = 50;
+const PAGE_SIZE = 50;
 const LIFETIME = 30 * DAY;
 
 export async function listNotices(ctx: Context, userId: string): Promise<Notice[]> {
   const { db } = ctx;
-  const latest = db
+  // A view notice names the viewer, so it is hidden as soon as the subscription expires.
+  const hidesViews = !(await isSubscriber(ctx, userId));
+  const newestFirst = db
     .selectFrom('notices')
     .selectAll()
     .where('userId', '=', userId)
+    .$if(hidesViews, (query) => query.where('kind', '<>', 'view'))
     .orderBy('createdAt', 'desc')
-    .limit(LISTED);
+    // An optimisation fence: `isShowable` then runs after the sort, and only until the page is full.
+    .offset(sql.lit(0));
   const rows = await db
-    .selectFrom(latest.as('notices'))
-    .innerJoin('users', (join) => join.on('users.id', '=', userId))
-    .select(['notices.id', 'kind', 'title', 'body', 'matchId', 'dateId', 'notices.createdAt'])
-    .where(isShowable)
-    .orderBy('notices.createdAt', 'desc')
+    .selectFrom(newestFirst.as('notices'))
+    .select(['id', 'kind', 'title', 'body', 'matchId', 'dateId', 'createdAt'])
+    .where(sql<boolean>`(select ${isShowable} from users where users.id = ${userId})`)
+    .orderBy('createdAt', 'desc')
+    .limit(PAGE_SIZE)
     .execute();
-  // A view notice names the viewer, so it is hidden as soon as the subscription expires.
-  const hidesViews = rows.some(({ kind }) => kind === 'view') && !(await isSubscriber(ctx, userId));
-  const visibleRows = hidesViews ? rows.filter(({ kind }) => kind !== 'view') : rows;
-  return visibleRows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
+  return rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
 }
 
 export async function forgetSeenNotices({ db }: Context, userId: string, ids: string[]): Promise<void> {
