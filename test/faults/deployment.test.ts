@@ -6,8 +6,10 @@ import { addCouple } from '../support/couple';
 import { clipFile } from '../support/media-fixtures';
 import { addMember } from '../support/members';
 import { lockRow, waitForBlockedQueries } from '../support/row-locks';
+import { someIp } from '../support/server';
 import { serverForFile } from '../support/server-for-file';
 import { spawnServer } from '../support/server-process';
+import { newAddress, PASSWORD } from '../support/sign-up';
 import { openSocket } from '../support/socket-client';
 import { processed, upload } from '../support/uploads';
 
@@ -15,6 +17,16 @@ import { processed, upload } from '../support/uploads';
 const server = await serverForFile({ environment: { ROLE: 'api', DATABASE_POOL_SIZE: '6' } });
 
 const uploadIntro = async (api, member) => upload(api, member, await clipFile(), { kind: 'video' });
+
+/** Alternates `limit` + 1 requests between `servers`, and expects status 429 for the last one only. */
+async function expectSharedLimit(servers, limit, sendRequest) {
+  const statuses = [];
+  for (let index = 0; index <= limit; index++) {
+    const result = await sendRequest(servers[index % servers.length]).catch((error) => error);
+    statuses.push(result.status);
+  }
+  expect(statuses.indexOf(429)).toBe(limit);
+}
 
 describe('ROLE=api and ROLE=worker in separate processes', () => {
   let apiProcess, workers, couple, benSocket, intro, jobStatesWithoutWorker;
@@ -64,6 +76,28 @@ describe('ROLE=api and ROLE=worker in separate processes', () => {
     const socket = await openSocket(apiProcess, member);
     await member.api.logOut({ body: member.tokens });
     expect(await socket.closed).toBe(SOCKET_CLOSE.accessEnded);
+  });
+
+  test.each([
+    { action: 'wrong passwords', endpoint: 'logIn', limit: 10 },
+    { action: 'mailed codes', endpoint: 'requestCode', limit: 5 },
+    { action: 'wrong codes', endpoint: 'verifyCode', limit: 24 },
+    { action: 'sign-ups', endpoint: 'signUp', limit: 20 },
+  ])('the limit of $limit $action counts across processes', async ({ endpoint, limit }) => {
+    const ip = someIp();
+    const body = { email: newAddress(), password: PASSWORD, code: '000000', dob: '1995-06-15' };
+    await expectSharedLimit([server, apiProcess], limit, ({ url }) =>
+      createApiClient(url, { ip })[endpoint]({ body }),
+    );
+  });
+
+  test('the limit of 60 uploads counts across processes', async () => {
+    const member = await addMember(server);
+    // A rejected file counts too, and queues no job.
+    const textFile = import.meta.filename;
+    await expectSharedLimit([server, apiProcess], 60, (api) =>
+      upload(api, member, textFile, { kind: 'photo' }),
+    );
   });
 
   // Last, because it stops the workers: only then is it certain that both have run their scheduled tasks.
