@@ -30,7 +30,7 @@ export class ReconnectingClient {
   private reconnection: Promise<void> | undefined;
   private isStopped = false;
 
-  /** `getServerUrl` plays the load balancer: it is called for each connection and request. */
+  /** `getServerUrl` simulates a load balancer: it is called for each connection and request. */
   constructor(
     private readonly getServerUrl: () => string,
     private readonly member: Member,
