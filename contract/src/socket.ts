@@ -52,7 +52,7 @@ export const ServerEvent = z.discriminatedUnion('type', [
   event('notice.new', { notice: Notice }),
   // Something in `GET /me` changed without this device asking.
   event('me.changed', {}),
-  // Sent to all devices of a member who blocked someone, so that they recheck their cached decks.
+  // Recheck the cached deck. Sent to a blocker, and to the blocked member unless they have swiped on the blocker.
   event('deck.stale', {}),
   event('pong', {}),
   event('error', { error: Problem }),

@@ -2,7 +2,11 @@ import { vi } from 'vitest';
 import type { TestServer } from './server';
 
 /** Blocks every write to the row until the returned function is called. */
-export async function lockRow({ ctx }: TestServer, table: 'matches' | 'media', id: string) {
+export async function lockRow(
+  { ctx }: TestServer,
+  table: 'matches' | 'media' | 'reports' | 'users',
+  id: string,
+) {
   const connection = await ctx.pool.connect();
   await connection.query('begin');
   await connection.query(`select from ${table} where id = $1 for no key update`, [id]);

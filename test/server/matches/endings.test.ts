@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { DAY } from '../../../server/src/platform/time';
 import { addCouple, addMatch } from '../../support/couple';
 import { ENDINGS, suspend } from '../../support/endings';
-import { addMember } from '../../support/members';
+import { addMember, matchUp } from '../../support/members';
 import { serverForFile } from '../../support/server-for-file';
 import { openSocket } from '../../support/socket-client';
 
@@ -11,8 +11,16 @@ const server = await serverForFile();
 const matchesOf = async (member) => (await member.api.listMatches({ query: {} })).items;
 const pastOf = async (member) => (await member.api.listPastMatches({ query: {} })).items;
 
+/** Matched by swipes, as in production, because the recipients of `deck.stale` depend on them. */
+async function addSwipedCouple() {
+  const ana = await addMember(server, { displayName: 'Ana Sofia' });
+  const ben = await addMember(server, { displayName: 'Ben' });
+  const { id: matchId, conversationId } = await matchUp(ana, ben);
+  return { ana, ben, matchId, conversationId };
+}
+
 test.each(Object.keys(ENDINGS))('%s looks like every other ending to the other person', async (ending) => {
-  const couple = await addCouple(server);
+  const couple = await addSwipedCouple();
   const { ana, ben, matchId, conversationId } = couple;
   await (await openSocket(server, ana)).say(conversationId, 'hi');
   const his = await openSocket(server, ben);
@@ -38,8 +46,15 @@ test.each(Object.keys(ENDINGS))('%s looks like every other ending to the other p
   );
 });
 
+test('a match that a block ended keeps the profile hidden after the unblock, as an unmatch does', async () => {
+  const { ana, ben } = await addSwipedCouple();
+  await ana.api.block({ body: { userId: ben.id } });
+  await ana.api.unblock({ params: { userId: ben.id } });
+  await expect(ben.api.getProfile({ params: { userId: ana.id } })).rejects.toMatchObject({ status: 404 });
+});
+
 test('only its two members can end a match, a repeat tells nobody anything, and it is listed for 30 days', async () => {
-  const { ana, ben, matchId } = await addCouple(server);
+  const { ana, ben, matchId } = await addSwipedCouple();
   const input = { params: { id: matchId } };
   await expect((await addMember(server)).api.unmatch(input)).rejects.toMatchObject({ status: 404 });
   await ana.api.unmatch(input);

@@ -3,6 +3,7 @@ import { DAY } from '../../../server/src/platform/time';
 import { addCouple } from '../../support/couple';
 import { facelessPhotoFile } from '../../support/media-fixtures';
 import { addMember } from '../../support/members';
+import { lockRow, waitForBlockedQueries } from '../../support/row-locks';
 import { serverForFile } from '../../support/server-for-file';
 import { openSocket } from '../../support/socket-client';
 import { uploadAndWait } from '../../support/uploads';
@@ -21,6 +22,33 @@ describe('a block', () => {
     expect(await isInDeck(ben, ana)).toBe(true);
     await blockMember(ana, ben);
     expect([await isInDeck(ana, ben), await isInDeck(ben, ana)]).toEqual([false, false]);
+  });
+
+  test('tells both members to recheck their cached decks', async () => {
+    const [ana, ben] = await addMembers(2);
+    const sockets = await Promise.all([openSocket(server, ana), openSocket(server, ben)]);
+    await blockMember(ana, ben);
+    for (const socket of sockets) expect(await socket.next('deck.stale')).toEqual({ type: 'deck.stale' });
+  });
+
+  test('sends no event to a blocked member who has swiped on the blocker', async () => {
+    const [ana, ben] = await addMembers(2);
+    await ben.api.swipe({ body: { toUserId: ana.id, action: 'like' } });
+    const socket = await openSocket(server, ben);
+    await blockMember(ana, ben);
+    await socket.settle();
+    expect(socket.events).toEqual([{ type: 'pong' }]);
+  });
+
+  test('keeps no name of a member who deletes their account concurrently', async () => {
+    const { ana, ben, matchId } = await addCouple(server);
+    const unlockMatch = await lockRow(server, 'matches', matchId);
+    const block = blockMember(ana, ben);
+    await waitForBlockedQueries(server, 1);
+    const deletion = ben.api.deleteAccount();
+    await waitForBlockedQueries(server, 2);
+    await Promise.all([unlockMatch(), block, deletion]);
+    expect((await ana.api.listBlocks({ query: {} })).items).toMatchObject([{ displayName: null }]);
   });
 
   test('removes the blocked member from the view count', async () => {

@@ -6,6 +6,7 @@ import { DAY, HOUR } from '../../../server/src/platform/time';
 import { addCouple } from '../../support/couple';
 import { facelessPhotoFile } from '../../support/media-fixtures';
 import { addMember, matchUp } from '../../support/members';
+import { lockRow, waitForBlockedQueries } from '../../support/row-locks';
 import { serverForFile } from '../../support/server-for-file';
 import { join } from '../../support/sign-up';
 import { openSocket } from '../../support/socket-client';
@@ -156,6 +157,47 @@ describe('a new account with the address of a deleted one', () => {
 
     await expect(api.getProfile({ params: { userId: ben.id } })).rejects.toMatchObject({ status: 404 });
   });
+
+  test('keeps its id hidden from an earlier blocker', async () => {
+    const { ana, ben } = await addCouple(server);
+    await ben.api.block({ body: { userId: ana.id } });
+    await ana.api.deleteAccount();
+    await join(server, ana.email);
+    expect((await ben.api.listBlocks({ query: {} })).items).toMatchObject([{ userId: ana.id }]);
+  });
+
+  test('keeps its id hidden from a past match who blocks the deleted account later', async () => {
+    const { ana, ben } = await addCouple(server);
+    await ana.api.deleteAccount();
+    await join(server, ana.email);
+    await ben.api.block({ body: { userId: ana.id } });
+    expect((await ben.api.listBlocks({ query: {} })).items).toMatchObject([{ userId: ana.id }]);
+  });
+
+  test('is unblocked by the id of the deleted account', async () => {
+    const { ana, ben } = await addCouple(server);
+    await ben.api.block({ body: { userId: ana.id } });
+    await ana.api.deleteAccount();
+    const { api } = await join(server, ana.email);
+    await ben.api.unblock({ params: { userId: ana.id } });
+    expect(await api.getProfile({ params: { userId: ben.id } })).toMatchObject({ userId: ben.id });
+  });
+
+  test('is rejected if the deleted account is suspended concurrently', async () => {
+    const { ana, ben } = await addCouple(server);
+    const moderator = await addMember(server, { role: 'moderator' });
+    const reportId = await fileReport(ben, ana);
+    await ana.api.deleteAccount();
+
+    const unlockReport = await lockRow(server, 'reports', reportId);
+    const decision = decideReport(moderator, reportId, 'suspend');
+    await waitForBlockedQueries(server, 1);
+    const signUpResult = join(server, ana.email).catch((error) => error);
+    await waitForBlockedQueries(server, 2);
+    await Promise.all([unlockReport(), decision]);
+
+    expect(await signUpResult).toMatchObject({ code: 'barred' });
+  });
 });
 
 describe('the data export', () => {
@@ -167,6 +209,12 @@ describe('the data export', () => {
       messagesSent: [{ body: marker }],
       ratingsGiven: [{ answer: 'yes', placeLabel: marker }],
     });
+  });
+
+  test('omits the place of a date with a member who has deleted their account', async () => {
+    const { ana, ben } = await addActiveMember();
+    await ana.api.deleteAccount();
+    expect((await ben.api.exportAccount()).ratingsGiven).toMatchObject([{ placeLabel: null }]);
   });
 
   test('contains no private data of other members', async () => {

@@ -4,6 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { runOperatorCommand } from '../../../server/src/features/moderation';
 import { addCouple } from '../../support/couple';
 import { addMember } from '../../support/members';
+import { lockRow, waitForBlockedQueries } from '../../support/row-locks';
 import { serverForFile } from '../../support/server-for-file';
 import { openSocket } from '../../support/socket-client';
 import { decideReport, fileReport, isInDeck, listMatchIds } from './helpers';
@@ -43,6 +44,23 @@ describe('the queue', () => {
 
     expect(await listQueueIds(involved)).not.toContain(id);
     await expect(decideReport(involved, id, 'dismiss')).rejects.toMatchObject({ status: 403 });
+  });
+
+  test('omits a report that the moderator filed from the other reports', async () => {
+    const { ben, reportId } = await addReportedMember();
+    await fileReport(moderator, ben);
+    expect((await moderator.api.getReport({ params: { id: reportId } })).otherReports).toEqual([]);
+  });
+
+  test('accepts concurrent dismissals of two members’ underage reports about each other', async () => {
+    const { ana, ben } = await addCouple(server);
+    const reportIds = [await fileReport(ana, ben, 'underage'), await fileReport(ben, ana, 'underage')];
+    const unlockAna = await lockRow(server, 'users', ana.id);
+    const unlockBen = await lockRow(server, 'users', ben.id);
+    const decisions = Promise.all(reportIds.map((id) => decideReport(moderator, id, 'dismiss')));
+    await waitForBlockedQueries(server, 2);
+    await Promise.all([unlockAna(), unlockBen()]);
+    expect(await decisions).toMatchObject([{ action: 'dismiss' }, { action: 'dismiss' }]);
   });
 
   test('accepts one of two simultaneous decisions', async () => {

@@ -3,6 +3,8 @@ create table blocks (
   blocker_id uuid not null references users on delete cascade,
   -- Not a foreign key: a block outlives the blocked account, and follows its owner to a new one.
   blocked_id uuid not null,
+  -- Set once blocked_id is that new account, whose id the blocker must not learn: the id that they blocked.
+  original_blocked_id uuid,
   blocked_name text,
   created_at timestamptz not null,
   primary key (blocker_id, blocked_id)

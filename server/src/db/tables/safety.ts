@@ -2,7 +2,13 @@ import type { Evidence, ReportReason, ReportSummary, Verdict } from '@second-tak
 import type { Generated } from 'kysely';
 
 export interface SafetyTables {
-  blocks: { blockerId: string; blockedId: string; blockedName: string | null; createdAt: Date };
+  blocks: {
+    blockerId: string;
+    blockedId: string;
+    originalBlockedId: string | null;
+    blockedName: string | null;
+    createdAt: Date;
+  };
   reports: {
     id: Generated<string>;
     reporterId: string | null;

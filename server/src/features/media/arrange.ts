@@ -1,7 +1,8 @@
 import type { MediaRow } from '../../db/tables/media';
 import { type Context, inTransaction } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
-import { announceChange, failedWith, isPublished, keptMedia, lockProfile, removeRows } from './rows';
+import { lockProfile } from '../visibility';
+import { announceChange, failedWith, isPublished, keptMedia, removeRows } from './rows';
 
 const REPLACED = { code: 'replaced', message: 'A newer take replaced this one.' };
 

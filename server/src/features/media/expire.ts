@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import { type Context, inTransaction } from '../../platform/context';
 import { DAY, earlier } from '../../platform/time';
+import { lockProfile } from '../visibility';
 import { finishProcessing, GAVE_UP } from './process';
-import { lockProfile, removeRows } from './rows';
+import { removeRows } from './rows';
 
 const unfinishedFor = ({ db, clock }: Context, milliseconds: number) =>
   db

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { type Context, inTransaction } from '../../platform/context';
+import { lockProfile } from '../visibility';
 import { publishing } from './arrange';
-import { isPublished, keptMedia, lockProfile, mediaOf, removeRows } from './rows';
+import { isPublished, keptMedia, mediaOf, removeRows } from './rows';
 
 /** Returns the ids that changed. Unhiding never brings back what its owner has removed or replaced. */
 export function setMediaHidden(ctx: Context, mediaIds: string[], hidden: boolean): Promise<string[]> {

@@ -2,8 +2,8 @@ import type { MediaStatus } from '@second-take/contract';
 import { sql } from 'kysely';
 import { type Context, inTransaction } from '../../platform/context';
 import { HOUR, later } from '../../platform/time';
+import { lockProfile } from '../visibility';
 import { keyOf, SERVED_NAMES, type StoredFile } from './files';
-import { lockProfile } from './rows';
 
 const BATCH = 100;
 

@@ -4,17 +4,6 @@ import type { Context } from '../../platform/context';
 import { PURGING } from './queues';
 import { mediaGone } from './refusals';
 
-/** The first statement of any transaction that changes a member's media. Reads what is true by now. */
-export async function lockProfile({ db }: Context, userId: string) {
-  const profile = await db
-    .selectFrom('profiles')
-    .select(['isLive', 'hasIntro'])
-    .where('userId', '=', userId)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-  return profile ?? { isLive: false, hasIntro: false };
-}
-
 export const mediaOf = ({ db }: Context, userId: string) =>
   db
     .selectFrom('media')

@@ -98,6 +98,7 @@ export async function describeReport(ctx: Context, moderatorId: string, id: stri
       .selectAll()
       .where('reportedId', '=', report.reportedId)
       .where('id', '<>', id)
+      .where('reporterId', 'is distinct from', moderatorId)
       .orderBy('createdAt', 'desc')
       .limit(PAGE_SIZE)
       .execute(),

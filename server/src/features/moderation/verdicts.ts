@@ -1,7 +1,8 @@
 import type { ModerationAction, Verdict } from '@second-take/contract';
 import { type Context, inTransaction } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
-import { lockMember, reviewHold } from '../safety';
+import { resolveCurrentAccountId, reviewHold } from '../safety';
+import { lockProfile } from '../visibility';
 import { describeAction } from './history';
 import { involvesYou, requireReport } from './queue';
 import { hideMedia, restoreMedia, setSuspension } from './sanctions';
@@ -30,18 +31,20 @@ export function decideReport(
 ): Promise<ModerationAction> {
   return inTransaction(ctx, async (tx) => {
     const { reportedId, reporterId, reason } = await requireReport(tx, moderatorId, reportId);
-    await lockMember(tx, reportedId);
+    // A dismissal also updates the reporter. Locking in id order prevents a deadlock with the reverse report.
+    const memberIds = reporterId ? [reportedId, reporterId].sort() : [reportedId];
+    for (const memberId of memberIds) await lockProfile(tx, memberId);
+    const subjectId = await resolveCurrentAccountId(tx, reportedId);
     const now = tx.clock.now();
     const closed = await tx.db
       .updateTable('reports')
       .set({ status: action === 'dismiss' ? 'dismissed' : 'actioned', closedAt: now })
       .where('id', '=', reportId)
       .where('status', '=', 'open')
-      .returning('reportedId as subjectId')
+      .returning('id')
       .executeTakeFirst();
     if (!closed)
       throw new Refusal('already_decided', 'Another moderator has already dealt with this report.');
-    const { subjectId } = closed;
 
     const mediaIds = action === 'hide_media' ? await mediaToHide(tx, reportId, mediaId) : [];
     if (action === 'hide_media') await hideMedia(tx, subjectId, mediaIds);
@@ -77,7 +80,7 @@ export function undoAction(ctx: Context, moderatorId: string, id: string): Promi
     if (entry.reportId) await requireReport(tx, moderatorId, entry.reportId);
     if (action === 'dismiss') throw new Refusal('wrong_state', 'A dismissal can’t be undone.');
 
-    await lockMember(tx, subjectId);
+    await lockProfile(tx, subjectId);
     const undone = await tx.db
       .updateTable('moderationActions')
       .set({ undoneBy: moderatorId, undoneAt: tx.clock.now() })

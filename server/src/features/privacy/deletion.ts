@@ -3,7 +3,8 @@ import { DAY, earlier, HOUR } from '../../platform/time';
 import { endSignIns, lockAddress } from '../accounts';
 import { endAllMatches } from '../matches';
 import { removeAllMedia } from '../media';
-import { lockMember, noteDeparture } from '../safety';
+import { noteDeparture } from '../safety';
+import { lockProfile } from '../visibility';
 
 // Past matches can report for 30 days, so the rows stay nearly that long. The hour is slack for a busy worker.
 const PURGE_AFTER = 30 * DAY - HOUR;
@@ -17,7 +18,7 @@ export function deleteAccount(ctx: Context, userId: string): Promise<void> {
     await lockAddress(tx, email);
     await db.deleteFrom('users').where('id', '=', userId).where('confirmedAt', 'is', null).execute();
 
-    await lockMember(tx, userId);
+    await lockProfile(tx, userId);
     const account = await db
       .updateTable('users')
       .set({ deletedAt: tx.clock.now(), email: null, passwordHash: null })

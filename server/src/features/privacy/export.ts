@@ -1,5 +1,6 @@
 import type { Caller } from '../../platform/access';
 import type { Context } from '../../platform/context';
+import { nameOf } from '../matches';
 import { describeMe } from '../me';
 
 /** Only what the member wrote or chose. Nothing here says what anyone else did, or why a match ended. */
@@ -31,7 +32,16 @@ export async function exportAccount(ctx: Context, caller: Caller) {
       db
         .selectFrom('dateRatings')
         .innerJoin('dateEvents', 'dateEvents.id', 'dateEventId')
-        .select(['dateEventId', 'scheduledAt', 'placeLabel', 'answer'])
+        .select(['dateEventId', 'scheduledAt', 'answer'])
+        // As in `GET /dates`: the place may have been written by a member who has since deleted their account.
+        .select((eb) =>
+          eb
+            .case()
+            .when(nameOf(eb.ref('rateeId')), 'is not', null)
+            .then(eb.ref('placeLabel'))
+            .end()
+            .as('placeLabel'),
+        )
         .where('raterId', '=', id)
         .execute(),
       db

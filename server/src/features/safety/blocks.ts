@@ -7,6 +7,18 @@ import { requireSubject } from './subject';
 
 const PAGE_SIZE = 50;
 
+/** The id under which the blocker knows the blocked member. */
+const listedId = sql<string>`coalesce(original_blocked_id, blocked_id)`;
+
+async function hasSwiped({ db }: Context, fromUserId: string, toUserId: string): Promise<boolean> {
+  const swipe = await db
+    .selectFrom('swipes')
+    .select('id')
+    .where((eb) => eb.and({ fromUserId, toUserId }))
+    .executeTakeFirst();
+  return swipe !== undefined;
+}
+
 export function blockMember(ctx: Context, blockerId: string, userId: string): Promise<void> {
   return inTransaction(ctx, async (tx) => {
     const { accountId: blockedId, profile } = await requireSubject(tx, blockerId, userId);
@@ -16,6 +28,7 @@ export function blockMember(ctx: Context, blockerId: string, userId: string): Pr
       .values((eb) => ({
         blockerId,
         blockedId,
+        originalBlockedId: blockedId === userId ? null : userId,
         blockedName: eb
           .selectFrom('users')
           .select(eb.val(profile.displayName).as('name'))
@@ -26,16 +39,18 @@ export function blockMember(ctx: Context, blockerId: string, userId: string): Pr
       .onConflict((conflict) => conflict.doNothing())
       .execute();
     await endMatchForBlock(tx, blockerId, blockedId);
-    // Not sent to `blockedId`, who could otherwise distinguish a block from an unmatch.
-    tx.signal({ type: 'event', to: [blockerId], event: { type: 'deck.stale' } });
+    // A member who has swiped on the blocker has no cached card of them. That includes every match, who could
+    // otherwise distinguish a block from an unmatch by this event.
+    const recipientIds = (await hasSwiped(tx, blockedId, blockerId)) ? [blockerId] : [blockerId, blockedId];
+    tx.signal({ type: 'event', to: recipientIds, event: { type: 'deck.stale' } });
   });
 }
 
-export async function unblock({ db }: Context, blockerId: string, blockedId: string): Promise<void> {
+export async function unblockMember({ db }: Context, blockerId: string, blockedId: string): Promise<void> {
   await db
     .deleteFrom('blocks')
     .where('blockerId', '=', blockerId)
-    .where('blockedId', '=', blockedId)
+    .where((eb) => eb.or({ blockedId, originalBlockedId: blockedId }))
     .execute();
 }
 
@@ -43,11 +58,11 @@ export async function listBlocks({ db }: Context, blockerId: string, cursor: str
   const after = readCursor(cursor);
   const rows = await db
     .selectFrom('blocks')
-    .select(['blockedId as userId', 'blockedName as displayName', 'createdAt'])
+    .select([listedId.as('userId'), 'blockedName as displayName', 'createdAt'])
     .where('blockerId', '=', blockerId)
-    .where(after ? sql<boolean>`(created_at, blocked_id) < (${after.at}, ${after.id})` : sql.lit(true))
+    .where(after ? sql<boolean>`(created_at, ${listedId}) < (${after.at}, ${after.id})` : sql.lit(true))
     .orderBy('createdAt', 'desc')
-    .orderBy('blockedId', 'desc')
+    .orderBy(listedId, 'desc')
     .limit(PAGE_SIZE + 1)
     .execute();
   const { items, nextCursor } = toPage(rows, PAGE_SIZE, (row) => ({ at: row.createdAt, id: row.userId }));

@@ -19,14 +19,15 @@ export async function noteDeparture(
   await tx.db.updateTable('blocks').set({ blockedName: null }).where('blockedId', '=', userId).execute();
 }
 
-export async function isBarred(ctx: Context, email: string): Promise<boolean> {
-  const barred = await ctx.db
+/** Locks the rows of `email`, so that a concurrent verdict applies either before this check or to the new account. */
+export async function isBarred(tx: Context, email: string): Promise<boolean> {
+  const deletedAccounts = await tx.db
     .selectFrom('departedAddresses')
-    .select('userId')
-    .where('addressHash', '=', addressHash(ctx, email))
-    .where('barred', '=', true)
-    .executeTakeFirst();
-  return barred !== undefined;
+    .select('barred')
+    .where('addressHash', '=', addressHash(tx, email))
+    .forNoKeyUpdate()
+    .execute();
+  return deletedAccounts.some(({ barred }) => barred);
 }
 
 /** Moves the blocks, open reports and hold of earlier accounts with this address onto the new one. */
@@ -41,9 +42,10 @@ export async function inheritFromDeparted(tx: Context, email: string, userId: st
   const earlierIds = departed.map((account) => account.userId);
 
   await sql`
-    with moved as (delete from blocks where blocked_id = any(${earlierIds}) returning blocker_id, created_at)
-    insert into blocks (blocker_id, blocked_id, created_at)
-    select blocker_id, ${userId}, created_at from moved on conflict do nothing
+    with moved as (delete from blocks where blocked_id = any(${earlierIds}) returning *)
+    insert into blocks (blocker_id, blocked_id, original_blocked_id, created_at)
+    select blocker_id, ${userId}, coalesce(original_blocked_id, blocked_id), created_at from moved
+    on conflict do nothing
   `.execute(tx.db);
   await tx.db
     .updateTable('reports')
@@ -54,8 +56,8 @@ export async function inheritFromDeparted(tx: Context, email: string, userId: st
   await reviewHold(tx, userId);
 }
 
-/** The account that answers for this one: itself, or the one that its owner made after deleting it. */
-export async function currentAccountId({ db }: Context, userId: string): Promise<string> {
+/** Returns `userId`, or the account that its owner created after deleting it. No newer one appears before commit. */
+export async function resolveCurrentAccountId({ db }: Context, userId: string): Promise<string> {
   const departed = await db
     .selectFrom('departedAddresses')
     .select('successorId')

@@ -1,10 +1,6 @@
 import type { Context } from '../../platform/context';
 import { notify } from '../notices';
-
-/** Keeps a member's profile, media and standing still for the rest of the transaction. */
-export async function lockMember({ db }: Context, userId: string): Promise<void> {
-  await db.selectFrom('profiles').select('userId').where('userId', '=', userId).forNoKeyUpdate().execute();
-}
+import { lockProfile } from '../visibility';
 
 export async function tellMember(
   tx: Context,
@@ -23,7 +19,7 @@ const LIFTED = { title: 'The hold is lifted', body: 'A moderator has reviewed th
 
 /** A member is held for as long as any report that holds them is open. */
 export async function reviewHold(tx: Context, userId: string): Promise<void> {
-  await lockMember(tx, userId);
+  await lockProfile(tx, userId);
   const holding = await tx.db
     .selectFrom('reports')
     .select('id')

@@ -4,7 +4,7 @@ import { type Context, inTransaction } from '../../platform/context';
 import { tooFast } from '../../platform/rate-limits';
 import { DAY, earlier } from '../../platform/time';
 import { copyMessages, keepMedia } from './evidence';
-import { lockMember, reviewHold } from './hold';
+import { reviewHold } from './hold';
 import { requireSubject } from './subject';
 
 const REPORTS_A_DAY = 10;
@@ -40,7 +40,6 @@ export function fileReport(
 ): Promise<{ id: string }> {
   return inTransaction(ctx, async (tx) => {
     await lockUntilCommit(tx.db, `reporter ${reporterId}`);
-    await lockMember(tx, userId);
     const { accountId: reportedId, profile } = await requireSubject(tx, reporterId, userId);
 
     const repeated = await tx.db

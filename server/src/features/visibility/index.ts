@@ -1,1 +1,2 @@
-export { inTouch, lockPair, notAvailable, requireVisible, visibleTo } from './rule';
+export { lockPair, lockProfile } from './locks';
+export { inTouch, notAvailable, requireVisible, visibleTo } from './rule';

@@ -1,5 +1,4 @@
 import { type Expression, sql } from 'kysely';
-import { lockUntilCommit } from '../../db/locks';
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 
@@ -19,24 +18,23 @@ export const inTouch = (viewer: Member, other: Member) => sql<boolean>`(
 
 /**
  * The one rule for who may see whose profile and media. Matches see each other even while paused or not
- * live. An unmatch hides the pair from each other, or it could be told apart from a block.
+ * live. Every ended match hides the pair, even after an unblock, so that no ending differs from another.
  */
 export const visibleTo = (viewer: Member, other: Member) => sql<boolean>`(
   ${inTouch(viewer, other)} and (
     ${viewer}::uuid = ${other}::uuid or
-    case (
-      select pair.status from matches pair
-      where pair.user_a = least(${viewer}::uuid, ${other}::uuid)
-        and pair.user_b = greatest(${viewer}::uuid, ${other}::uuid)
-    )
-      when 'active' then true
-      when 'unmatched' then false
-      else (
+    coalesce(
+      (
+        select pair.status = 'active' from matches pair
+        where pair.user_a = least(${viewer}::uuid, ${other}::uuid)
+          and pair.user_b = greatest(${viewer}::uuid, ${other}::uuid)
+      ),
+      (
         select shown.is_live and owner.status = 'active'
         from profiles shown join users owner on owner.id = shown.user_id
         where shown.user_id = ${other}
       )
-    end
+    )
   )
 )`;
 
@@ -48,7 +46,3 @@ export async function requireVisible({ db }: Context, viewerId: string, otherId:
     .executeTakeFirstOrThrow();
   if (!visible) throw notAvailable();
 }
-
-/** The first statement of any transaction that changes what stands between two members. */
-export const lockPair = (tx: Context, oneId: string, otherId: string): Promise<void> =>
-  lockUntilCommit(tx.db, `pair ${[oneId, otherId].sort().join(' ')}`);
