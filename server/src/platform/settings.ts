@@ -22,7 +22,9 @@ const Environment = z
     MAIL_FROM: z.string('must be a sender like "Second Take <hello@example.com>"').includes('@'),
     SUPPORT_EMAIL: z.string('must be an e-mail address').pipe(Email),
     MEDIA_DIR: z.string().optional(),
-    MEDIA_S3_URL: address(/^https?$/, 'https://KEY:SECRET@s3.example.com/bucket').optional(),
+    MEDIA_S3_URL: address(/^https?$/, 'https://KEY:SECRET@s3.example.com/bucket')
+      .regex(/\/\/[^/?]+\/[^/?]/, 'must name a bucket after the host')
+      .optional(),
     TRUST_PROXY: z.coerce.number('must be the number of proxy hops').int().min(0).default(0),
     ROLE: z.enum(['all', 'api', 'worker'], 'must be all, api or worker').default('all'),
   })

@@ -25,6 +25,19 @@ test('every missing or bad setting is named at once', () => {
   );
 });
 
+test('a MEDIA_S3_URL without a bucket is named with the other bad settings', () => {
+  expect(() => readSettings({ MEDIA_S3_URL: 'https://key:secret@s3.example.com/?region=eu' })).toThrow(
+    'MEDIA_S3_URL: must name a bucket',
+  );
+});
+
+test('a MEDIA_S3_URL with a bucket is accepted', () => {
+  const MEDIA_S3_URL = 'http://key:secret@127.0.0.1:8333/media/prefix?region=eu';
+  expect(readSettings({ ...server.environment, MEDIA_DIR: '', MEDIA_S3_URL })).toMatchObject({
+    MEDIA_S3_URL,
+  });
+});
+
 test.each([
   ['{"email":', 'application/json', 422],
   ['', 'application/json', 422],
