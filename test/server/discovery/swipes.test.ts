@@ -36,6 +36,13 @@ describe('a swipe', () => {
     expect(await like(cy, ana)).toEqual({ match: null, likesLeft: 24 });
   });
 
+  test('that passes on an existing match returns no match', async () => {
+    const [ana, ben] = await addMembers(server, 2);
+    await like(ana, ben);
+    await like(ben, ana);
+    expect((await pass(ben, ana)).match).toBeNull();
+  });
+
   test('at the same moment as theirs makes exactly one match', async () => {
     const [ones, others] = await Promise.all([addMembers(server, 5), addMembers(server, 5)]);
     const answers = await Promise.all(

@@ -5,7 +5,7 @@ import { Refusal } from '../../platform/errors';
 import { requireCard } from '../profiles';
 import { isSubscriber } from '../subscriptions';
 import { lockPair } from '../visibility';
-import { notBrowsing } from './searcher';
+import { createNotBrowsingError } from './searcher';
 import { removePass } from './swipes';
 
 const nothingToRewind = () =>
@@ -14,7 +14,7 @@ const nothingToRewind = () =>
 export async function rewind(ctx: Context, caller: Caller): Promise<Card> {
   if (!(await isSubscriber(ctx, caller.id)))
     throw new Refusal('subscription_required', 'Rewind comes with Second Take Plus.');
-  if (caller.status !== 'active') throw notBrowsing(caller);
+  if (caller.status !== 'active') throw createNotBrowsingError(caller);
   const latest = await ctx.db
     .selectFrom('swipes')
     .select(['toUserId', 'action'])

@@ -5,7 +5,7 @@ import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 
 /** Only someone who can be found in Discover may browse it. */
-export const notBrowsing = ({ status }: Caller) =>
+export const createNotBrowsingError = ({ status }: Caller) =>
   new Refusal(
     'not_browsing',
     status === 'paused'
@@ -69,6 +69,6 @@ export async function loadSearcher({ pool, clock }: Context, caller: Caller): Pr
   const today = Number(now.toISOString().slice(0, 10).replaceAll('-', ''));
   const { rows } = await pool.query<SearcherRow>({ ...SEARCHER_QUERY, values: [caller.id, today] });
   const [searcher] = rows;
-  if (!searcher) throw notBrowsing(caller);
+  if (!searcher) throw createNotBrowsingError(caller);
   return { ...searcher, now, today };
 }

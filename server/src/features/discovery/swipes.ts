@@ -8,7 +8,7 @@ import { createMatch, findMatchWith } from '../matches';
 import { subscriptionOf } from '../subscriptions';
 import { lockPair, notAvailable, visibleTo } from '../visibility';
 import { likesLeft, spendLike } from './like-quota';
-import { notBrowsing } from './searcher';
+import { createNotBrowsingError } from './searcher';
 
 const SWIPES: RateLimit = {
   name: 'swipes',
@@ -34,14 +34,15 @@ export async function swipe(
     // Views can lead a subscriber back to someone they passed. For anyone else that would be a free rewind.
     const changesMind = mine?.action === 'pass' && action === 'like' && hasPlus(entitlement);
     if (mine && !changesMind) {
-      const madeMatch = mine.action === 'like' && theirLikeId !== null && theirLikeId < mine.id;
+      const isResentLike = mine.action === 'like' && action === 'like';
+      const madeMatch = isResentLike && theirLikeId !== null && theirLikeId < mine.id;
       return {
         match: madeMatch ? await findMatchWith(tx, caller.id, toUserId) : null,
         likesLeft: await likesLeft(tx, caller, entitlement),
       };
     }
 
-    if (!browsing) throw notBrowsing(caller);
+    if (!browsing) throw createNotBrowsingError(caller);
     if (!visible) throw notAvailable();
     const left = await (action === 'like' ? spendLike : likesLeft)(tx, caller, entitlement);
     if (changesMind) await removePass(tx, caller.id, toUserId);
