@@ -3,27 +3,42 @@ import type { MediaRow } from '../../db/tables/media';
 import type { Context } from '../../platform/context';
 import { linksTo } from './links';
 
-const picture = ({ id, width, height, thumbhash }: MediaRow) => ({
+/** The columns of `media` that a card needs. */
+export const CARD_MEDIA_COLUMNS = [
+  'id',
+  'width',
+  'height',
+  'thumbhash',
+  'focusX',
+  'focusY',
+  'durationSec',
+  'prompt',
+  'caption',
+] as const;
+
+type CardMediaRow = Pick<MediaRow, (typeof CARD_MEDIA_COLUMNS)[number]>;
+
+const toImageFields = ({ id, width, height, thumbhash }: CardMediaRow) => ({
   id,
   width: width ?? 0,
   height: height ?? 0,
   thumbhash: thumbhash ?? '',
 });
 
-export function toPhoto(ctx: Context, row: MediaRow, viewerId: string): Photo {
+export function toPhoto(ctx: Context, row: CardMediaRow, viewerId: string): Photo {
   const link = linksTo(ctx, row.id, viewerId);
   return {
-    ...picture(row),
+    ...toImageFields(row),
     url: link('large.webp'),
     smallUrl: link('small.webp'),
     focus: { x: row.focusX, y: row.focusY },
   };
 }
 
-export function toIntro(ctx: Context, row: MediaRow, viewerId: string): Intro {
+export function toIntro(ctx: Context, row: CardMediaRow, viewerId: string): Intro {
   const link = linksTo(ctx, row.id, viewerId);
   return {
-    ...picture(row),
+    ...toImageFields(row),
     url: link('intro.mp4'),
     posterUrl: link('poster.webp'),
     durationSec: row.durationSec ?? 0,
@@ -33,40 +48,25 @@ export function toIntro(ctx: Context, row: MediaRow, viewerId: string): Intro {
 }
 
 export function toMedia(ctx: Context, row: MediaRow, viewerId: string): Media {
-  const {
-    id,
-    uploadId,
-    kind,
-    status,
-    draft,
-    width,
-    height,
-    thumbhash,
-    durationSec,
-    faceDetected,
-    prompt,
-    caption,
-    failure,
-  } = row;
-  const processed = status === 'ready' || status === 'hidden';
+  const isProcessed = row.status === 'ready' || row.status === 'hidden';
   return {
-    id,
-    uploadId,
-    kind,
-    status,
-    draft,
-    width,
-    height,
-    thumbhash,
-    durationSec,
-    faceDetected,
-    prompt,
-    caption,
-    failure,
+    id: row.id,
+    uploadId: row.uploadId,
+    kind: row.kind,
+    status: row.status,
+    draft: row.draft,
+    width: row.width,
+    height: row.height,
+    thumbhash: row.thumbhash,
+    durationSec: row.durationSec,
+    faceDetected: row.faceDetected,
+    prompt: row.prompt,
+    caption: row.caption,
+    failure: row.failure,
     focus: { x: row.focusX, y: row.focusY },
     url: null,
     smallUrl: null,
     posterUrl: null,
-    ...(processed && (kind === 'photo' ? toPhoto : toIntro)(ctx, row, viewerId)),
+    ...(isProcessed && (row.kind === 'photo' ? toPhoto : toIntro)(ctx, row, viewerId)),
   };
 }

@@ -1,14 +1,14 @@
 import type { Card, Me } from '@second-take/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
-import { toIntro, toMedia, toPhoto } from './present';
+import { CARD_MEDIA_COLUMNS, toIntro, toMedia, toPhoto } from './present';
 import { mediaOf } from './rows';
 
 /** Returns a look-up of each member's published media. The caller decides whether the viewer may see them. */
 export async function loadPublishedMedia(ctx: Context, viewerId: string, userIds: string[]) {
   const rows = await ctx.db
     .selectFrom('publishedMedia')
-    .selectAll()
+    .select(['userId', 'kind', ...CARD_MEDIA_COLUMNS])
     .where(sql<boolean>`user_id = any(${userIds})`)
     .orderBy('position')
     .execute();
