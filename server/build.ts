@@ -8,7 +8,7 @@ const outdir = join(import.meta.dirname, 'dist');
 await rm(outdir, { recursive: true, force: true });
 await build({
   absWorkingDir: import.meta.dirname,
-  entryPoints: ['src/main.ts', 'src/admin.ts', 'src/adapters/subprocess/media-subprocess-entry.ts'],
+  entryPoints: ['src/main.ts', 'src/adapters/subprocess/media-subprocess-entry.ts'],
   entryNames: '[name]',
   outdir,
   bundle: true,
