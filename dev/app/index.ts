@@ -6,11 +6,12 @@ import { deviceServices } from '@/services/device';
 import { sampleBilling } from './billing';
 import { browserCapture } from './capture';
 import { browserCore } from './core';
-import { withPhoneColumn } from './withPhoneColumn';
+import { ignoreInterruptedPlayback } from './ignoreInterruptedPlayback';
 import { browserNotices } from './notices';
 import { browserRealtime } from './realtime';
 import { browserReminders } from './reminders';
 import { browserSharing } from './sharing';
+import { withPhoneColumn } from './withPhoneColumn';
 
 declare global {
   /** Set by browser tests, so that one bundle can use a different server in each test. */
@@ -33,8 +34,9 @@ const browserStandIns = {
   sharing: browserSharing,
 };
 
-registerRootComponent(
-  Platform.OS === 'web'
-    ? withPhoneColumn(createApp({ ...services, ...browserStandIns }))
-    : createApp(services),
-);
+if (Platform.OS === 'web') {
+  window.addEventListener('unhandledrejection', ignoreInterruptedPlayback, { capture: true });
+  registerRootComponent(withPhoneColumn(createApp({ ...services, ...browserStandIns })));
+} else {
+  registerRootComponent(createApp(services));
+}
