@@ -1,5 +1,6 @@
 import { pressButton } from '../support/browser/account';
-import { openTab } from '../support/browser/date-steps';
+import { getComposer } from '../support/browser/chat';
+import { addMatchedPair, openTab } from '../support/browser/date-steps';
 import { expect, test } from '../support/browser/fixtures';
 import type { Harness } from '../support/browser/harness';
 import { addMember } from '../support/members';
@@ -49,4 +50,17 @@ test('a subscriber’s open Views tab shows a new viewer', async ({ harness }) =
   await viewer.api.recordView({ params: { userId: member.id } });
 
   await expect(page.getByRole('button', { name: /^Cleo, \d+, viewed you/ })).toBeVisible();
+});
+
+test('a viewer who is already a match can be messaged from Views', async ({ harness }) => {
+  const { ana, ben } = await addMatchedPair(harness.server);
+  await ben.api.recordView({ params: { userId: ana.id } });
+  await ana.api.verifySubscription({ body: { receipt: 'sample:monthly:1' } });
+  const page = await harness.openApp(ana);
+  await openTab(page, 'Views');
+  await pressButton(page, /^Ben, \d+, viewed you/);
+
+  await pressButton(page, 'Send a message');
+
+  await expect(getComposer(page)).toBeVisible();
 });

@@ -3,14 +3,14 @@ import { Button, EmptyState, QueryState, Screen } from '@/components/ui';
 import type { ScreenProps } from '@/constants/routes';
 import { useProfileDetail } from '@/hooks/discover/useProfileDetail';
 import { isTransient, toFailure } from '@/utils/failure';
+import { ProfileActions } from './ProfileActions';
 import { ProfileContent, ProfileSkeleton } from './ProfileContent';
 import { ProfileHeader } from './ProfileHeader';
-import { SwipeButtons } from './SwipeButtons';
 
 export function ProfileDetailScreen({ navigation, route }: ScreenProps<'ProfileDetail'>) {
   const { userId, from } = route.params;
   const isPreview = from === 'self';
-  const canSwipe = from === 'deck' || from === 'views';
+  const hasActions = from === 'deck' || from === 'views';
   const query = useProfileDetail(userId, isPreview);
   const [isIntroVisible, setIsIntroVisible] = useState(true);
   const displayName = query.currentData?.displayName;
@@ -40,7 +40,7 @@ export function ProfileDetailScreen({ navigation, route }: ScreenProps<'ProfileD
         {(card) => (
           <>
             <ProfileContent card={card} isPreview={isPreview} onIntroVisibilityChange={setIsIntroVisible} />
-            {canSwipe && <SwipeButtons card={card} onSwiped={closeScreen} />}
+            {hasActions && <ProfileActions card={card} />}
           </>
         )}
       </QueryState>
