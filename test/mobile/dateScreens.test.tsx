@@ -41,6 +41,15 @@ describe('dates', () => {
     expect(await screen.findByText(/already have a date around then.*Café Lume/)).toBeOnTheScreen();
   });
 
+  test('the answers are disabled before the date starts', async () => {
+    const date = buildDate({ scheduledAt: getIsoTime(24) });
+    await renderScreen(RateDateScreen, {
+      params: DATE_PARAMS,
+      handlers: { listDates: buildPage(date), getMatch: buildMatch() },
+    });
+    expect(await findButton('Yes!')).toBeDisabled();
+  });
+
   test('the answers are disabled after the seven days', async () => {
     const date = buildDate({ myAnswer: 'maybe', editableUntil: getIsoTime(-1) });
     await renderScreen(RateDateScreen, {

@@ -5,7 +5,7 @@ import type { ScreenProps } from '@/constants/routes';
 import { useMatchProfile } from '@/hooks/dates/useMatchProfile';
 import { useRateDate } from '@/hooks/dates/useRateDate';
 import { useNow } from '@/hooks/useNow';
-import { formatRatingNote, isRatingClosed } from '@/utils/dates';
+import { formatRatingNote, getDateStatus, isRatingClosed } from '@/utils/dates';
 import { AnswerButton } from './AnswerButton';
 import { DateQueryScreen } from './DateQueryScreen';
 import { NoWayFollowUp } from './NoWayFollowUp';
@@ -45,6 +45,7 @@ function RatingForm({ date }: { date: DateEvent }) {
 
   if (hasAnsweredNo) return <NoWayFollowUp date={date} hasMatchEnded={hasMatchEnded} onDone={closeScreen} />;
 
+  const canRate = getDateStatus(date, now) !== 'upcoming' && !isRatingClosed(date, now);
   const footer = errorMessage ? (
     <InlineNotice tone="error" title="Your answer wasn’t saved" message={errorMessage} />
   ) : (
@@ -60,7 +61,7 @@ function RatingForm({ date }: { date: DateEvent }) {
             answer={answer}
             isSaved={answer === date.myAnswer}
             busy={answer === pendingAnswer}
-            disabled={pendingAnswer !== undefined || isRatingClosed(date, now)}
+            disabled={pendingAnswer !== undefined || !canRate}
             onPress={() => void saveAnswer(answer)}
           />
         ))}
