@@ -9,6 +9,7 @@ import { homeOf } from '../../dev/server/demo/neighbourhood';
 import { ADMIRERS, hostNewcomers } from '../../dev/server/demo/newcomers';
 import { sampleReceiptVerifier } from '../../dev/server/sample-receipts';
 import { distanceKm } from '../../server/src/features/geo';
+import { suspend } from '../support/endings';
 import { addMember } from '../support/members';
 import { serverForFile } from '../support/server-for-file';
 import { openSocket } from '../support/socket-client';
@@ -121,4 +122,12 @@ test('a demo member types and then replies', async () => {
   expect(await socket.next('typing')).toMatchObject({ conversationId });
   const reply = await socket.next('message.new', ({ message }) => message.senderId === Priya.id);
   expect(reply.message.conversationId).toBe(conversationId);
+});
+
+test('the socket of a suspended demo member fails with the HTTP status', async () => {
+  const member = await addMember(server);
+  const demoMember = actAs(server.ctx, member.id, CAST[0]);
+  await suspend(server, member);
+
+  await expect(chatAs(demoMember, () => true)).rejects.toMatchObject({ status: 403 });
 });

@@ -5,7 +5,7 @@ import type { Run } from '../runner/run';
 import { CAST } from './cast';
 import { chatAs, rateDatesYes } from './chatter';
 import { isLogin } from './logins';
-import { actAs, type DemoMember, emailOf, shrugOffRefusal } from './member';
+import { actAs, type DemoMember, emailOf, logUnexpectedError } from './member';
 import { hostNewcomers } from './newcomers';
 
 const REST_AFTER_FAILURE_MS = 5000;
@@ -17,7 +17,7 @@ function keepDoing(run: Run, restMs: number, task: () => Promise<void>): void {
       await task().then(
         () => sleep(restMs),
         (error: unknown) => {
-          if (!stop.signal.aborted) shrugOffRefusal(error);
+          if (!stop.signal.aborted) logUnexpectedError(error);
           return sleep(REST_AFTER_FAILURE_MS);
         },
       );

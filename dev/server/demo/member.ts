@@ -36,12 +36,12 @@ export function actAs(ctx: Context, id: string, person: Person): DemoMember {
   return { id, person, serverUrl, token, api: createApiClient(serverUrl, { token }) };
 }
 
-const faultsShown = new Set<string>();
+const loggedMessages = new Set<string>();
 
-/** Demo members can be blocked, suspended or deleted like anyone, so a refusal is no fault. */
-export function shrugOffRefusal(error: unknown): void {
-  const isRefusal = error instanceof Error && 'status' in error && Number(error.status) < 500;
-  if (isRefusal || faultsShown.has(String(error))) return;
-  faultsShown.add(String(error));
+/** Logs each message once. A 4xx status is expected, because demo members can be blocked, suspended or deleted. */
+export function logUnexpectedError(error: unknown): void {
+  const isClientError = error instanceof Error && 'status' in error && Number(error.status) < 500;
+  if (isClientError || loggedMessages.has(String(error))) return;
+  loggedMessages.add(String(error));
   console.error(`Demo members could not act. ${String(error)}`);
 }

@@ -3,7 +3,7 @@ import { type NotNull, sql } from 'kysely';
 import { distanceKm, snapToGrid } from '../../../server/src/features/geo';
 import type { Db } from '../../../server/src/db/connection';
 import { isLogin } from './logins';
-import { type DemoMember, shrugOffRefusal } from './member';
+import { type DemoMember, logUnexpectedError } from './member';
 import { FIRST_CENTRE, homeOf } from './neighbourhood';
 
 /** They like everyone who goes live, so liking one of them makes a match. */
@@ -43,7 +43,7 @@ export function hostNewcomers(db: Db, members: DemoMember[]): () => Promise<void
 
   const isAway = (position: Position) => distanceKm(position, centre) > 0.1;
   const each = (group: DemoMember[], act: (member: DemoMember) => Promise<unknown>) =>
-    Promise.all(group.map((member) => act(member).catch(shrugOffRefusal)));
+    Promise.all(group.map((member) => act(member).catch(logUnexpectedError)));
 
   return async () => {
     const players = await findPlayers(db, extras);

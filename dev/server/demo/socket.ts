@@ -1,17 +1,28 @@
 import { randomUUID } from 'node:crypto';
-import { on, once } from 'node:events';
+import { on } from 'node:events';
 import { type ClientEvent, ServerEvent, SOCKET_PATH } from '@second-take/contract';
 import WebSocket from 'ws';
 import type { DemoMember } from './member';
 
 type Caller = Pick<DemoMember, 'serverUrl' | 'token'>;
 
+/** A refused handshake rejects with its HTTP `status`, as a failed API call does. */
+const waitForOpen = (socket: WebSocket) =>
+  new Promise<void>((resolve, reject) => {
+    socket.once('open', resolve);
+    socket.once('error', reject);
+    socket.once('unexpected-response', (_request, { statusCode: status }) => {
+      reject(Object.assign(new Error(`The WebSocket handshake failed with status ${status}.`), { status }));
+      socket.terminate();
+    });
+  });
+
 export async function openSocket({ serverUrl, token }: Caller) {
   const socket = new WebSocket(serverUrl + SOCKET_PATH, {
     headers: { authorization: `Bearer ${await token()}` },
   });
   const frames = on(socket, 'message', { close: ['close'] });
-  await once(socket, 'open');
+  await waitForOpen(socket);
   return {
     send: (event: ClientEvent) => socket.send(JSON.stringify(event)),
     close: () => socket.close(),
