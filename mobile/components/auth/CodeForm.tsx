@@ -1,9 +1,9 @@
 import { endpoints } from '@second-take/contract';
 import type { ComponentProps } from 'react';
+import { FormFooter } from '@/components/forms/FormFooter';
 import { StepFrame } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { CodeField } from './CodeField';
-import { FormFooter } from './FormFooter';
 
 const codeSchema = endpoints.verifyCode.body.pick({ code: true });
 

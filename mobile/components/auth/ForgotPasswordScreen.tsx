@@ -1,10 +1,10 @@
 import { endpoints } from '@second-take/contract';
+import { FormFooter } from '@/components/forms/FormFooter';
 import { FormTextField, StepFrame } from '@/components/ui';
 import type { ScreenProps } from '@/constants/routes';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useAppDispatch } from '@/store/hooks';
 import { requestCode } from '@/store/session/thunks';
-import { FormFooter } from './FormFooter';
 
 export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotPassword'>) {
   const dispatch = useAppDispatch();

@@ -1,10 +1,10 @@
 import { endpoints } from '@second-take/contract';
 import type { z } from 'zod';
+import { FormFooter } from '@/components/forms/FormFooter';
 import { StepFrame } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { getCodeInstructions } from '@/utils/mailedCode';
 import { CodeField } from './CodeField';
-import { FormFooter } from './FormFooter';
 import { NewPasswordField } from './NewPasswordField';
 import { ResendCode } from './ResendCode';
 

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
+import { FormFooter } from '@/components/forms/FormFooter';
 import { Button, FormTextField, StepFrame, TextLink } from '@/components/ui';
 import type { ScreenProps } from '@/constants/routes';
 import { useSignInForm } from '@/hooks/account/useSignInForm';
-import { FormFooter } from './FormFooter';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { form, control, submit, busy, error, sendCode, isSendingCode } = useSignInForm();

@@ -1,10 +1,10 @@
 import { endpoints } from '@second-take/contract';
 import { View } from 'react-native';
 import type { z } from 'zod';
+import { FormFooter } from '@/components/forms/FormFooter';
 import { LegalLinks } from '@/components/legal/LegalLinks';
 import { FormTextField, StepFrame } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { FormFooter } from './FormFooter';
 import { NewPasswordField } from './NewPasswordField';
 
 const credentialsSchema = endpoints.signUp.body.omit({ dob: true });

@@ -2,16 +2,8 @@ import { LIMITS, type DateEvent } from '@second-take/contract';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { DiscardGuard } from '@/components/forms/DiscardGuard';
-import {
-  Button,
-  Confirmation,
-  FormTextField,
-  Group,
-  InlineNotice,
-  Row,
-  Sheet,
-  StepFrame,
-} from '@/components/ui';
+import { FormFooter } from '@/components/forms/FormFooter';
+import { Confirmation, FormTextField, Group, InlineNotice, Row, Sheet, StepFrame } from '@/components/ui';
 import { useDateForm } from '@/hooks/dates/useDateForm';
 import { DateTimeField } from './DateTimeField';
 
@@ -33,10 +25,12 @@ export function DateForm({ matchId, existingDate }: { matchId: string; existingD
   const closeSheet = () => setSheetOpen(false);
 
   const footer = (
-    <>
-      <InlineNotice tone="error" message={error} />
-      <Button label={existingDate ? 'Save changes' : 'Save date'} busy={busy} onPress={submit} />
-    </>
+    <FormFooter
+      label={existingDate ? 'Save changes' : 'Save date'}
+      busy={busy}
+      error={error}
+      onSubmit={submit}
+    />
   );
   return (
     <StepFrame exit="close" {...(existingDate ? EXISTING_DATE_TEXT : NEW_DATE_TEXT)} footer={footer}>

@@ -1,5 +1,5 @@
 import type { Match } from '@second-take/contract';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import {
   Button,
   Chip,
@@ -13,6 +13,7 @@ import {
 } from '@/components/ui';
 import type { ScreenProps } from '@/constants/routes';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { useMe } from '@/hooks/useMe';
 import { useGetMatchQuery } from '@/store/matches/api';
 import { toFailure } from '@/utils/failure';
@@ -21,12 +22,10 @@ import { isolateBidiText } from '@/utils/text';
 import { CelebrationScreen } from './CelebrationScreen';
 import { PhotoPair } from './PhotoPair';
 
-const COMPACT_WINDOW_HEIGHT = 700;
-
 function MatchCelebration({ match }: { match: Match }) {
   const navigation = useAppNavigation();
   const { profile } = useMe();
-  const openerCount = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? 2 : 3;
+  const openerCount = useIsCompactHeight() ? 2 : 3;
   const openChat = (opener?: string) => navigation.replace('Chat', { matchId: match.id, opener });
   return (
     <CelebrationScreen

@@ -1,8 +1,9 @@
 import type { SetupStep } from '@second-take/contract';
 import { useState, type ReactNode } from 'react';
 import { DiscardGuard } from '@/components/forms/DiscardGuard';
+import { FormFooter } from '@/components/forms/FormFooter';
 import { IntroStatusBar } from '@/components/intro/IntroStatusBar';
-import { Button, InlineNotice, StepFrame } from '@/components/ui';
+import { StepFrame } from '@/components/ui';
 import { useProfileStep, useSetupNavigation } from '@/hooks/profile/useProfileStep';
 import { getStepsUpTo } from '@/utils/setupSteps';
 import { LeaveSetupSheet } from './LeaveSetupSheet';
@@ -54,10 +55,12 @@ interface ProfileFormFrameProps extends StepContent {
 export function ProfileFormFrame({ form, children, ...content }: ProfileFormFrameProps) {
   const { isSetup } = useProfileStep(form.step);
   const footer = (
-    <>
-      <InlineNotice tone="error" message={form.error} />
-      <Button label={isSetup ? 'Continue' : 'Save'} busy={form.busy} onPress={form.submit} />
-    </>
+    <FormFooter
+      label={isSetup ? 'Continue' : 'Save'}
+      busy={form.busy}
+      error={form.error}
+      onSubmit={form.submit}
+    />
   );
   return (
     <ProfileStepFrame {...content} step={form.step} footer={footer}>

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { DiscardGuard } from '@/components/forms/DiscardGuard';
-import { Button, Header, InlineNotice, Screen, Text } from '@/components/ui';
+import { FormFooter } from '@/components/forms/FormFooter';
+import { Header, Screen, Text } from '@/components/ui';
 import type { ScreenProps } from '@/constants/routes';
 import { usePreferencesForm } from '@/hooks/discover/usePreferencesForm';
 import { PreferencesFields } from './PreferencesFields';
@@ -17,12 +18,7 @@ export function PreferencesScreen({ navigation }: ScreenProps<'Preferences'>) {
   return (
     <Screen
       header={<Header title="Preferences" />}
-      footer={
-        <>
-          <InlineNotice tone="error" message={error} />
-          <Button label="Save" busy={busy} onPress={submit} />
-        </>
-      }
+      footer={<FormFooter label="Save" busy={busy} error={error} onSubmit={submit} />}
     >
       <PreferencesFields control={control} />
       <Text variant="caption" tone="muted">

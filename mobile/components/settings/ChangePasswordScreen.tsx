@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { FormFooter } from '@/components/auth/FormFooter';
 import { NewPasswordForm } from '@/components/auth/NewPasswordForm';
+import { FormFooter } from '@/components/forms/FormFooter';
 import { Group, Row, StepFrame } from '@/components/ui';
 import type { ScreenProps } from '@/constants/routes';
 import { useInlineAction } from '@/hooks/account/useInlineAction';
