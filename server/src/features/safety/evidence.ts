@@ -25,13 +25,11 @@ export async function copyMessages(
     .orderBy('seq', 'desc')
     .limit(MESSAGES_KEPT)
     .execute();
-  return newestFirst
-    .reverse()
-    .map(({ senderId, body, sentAt }) => ({
-      fromReported: senderId === reportedId,
-      body,
-      sentAt: sentAt.toISOString(),
-    }));
+  return newestFirst.reverse().map(({ senderId, body, sentAt }) => ({
+    fromReported: senderId === reportedId,
+    body,
+    sentAt: sentAt.toISOString(),
+  }));
 }
 
 export async function keepMedia({ db }: Context, reportId: string, reportedId: string): Promise<void> {
