@@ -119,7 +119,8 @@ create table candidates (
   primary key (user_id, shelf)
 ) partition by list (shelf);
 alter table candidates alter interests set storage plain, alter like_rates set storage plain;
-create index on candidates (cell, gender, born);
+-- With age_min and age_max in the index, a row that fails the mutual age filter is never read.
+create index on candidates (cell, gender, born, age_min, age_max);
 
 -- The spare room keeps an updated row on its page, and its index entries untouched.
 do $$ begin
