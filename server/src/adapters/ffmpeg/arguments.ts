@@ -5,6 +5,7 @@ import { needsColourTable } from './colour-table';
 export const FILES = { colourTable: 'colour.cube', intro: 'intro.mp4' };
 
 const MAX_DECODED_PIXELS = 4096 * 2560;
+const FULL_HD_PIXELS = 1920 * 1080;
 const TARGET_LUFS = -16;
 /** More than this would only turn a quiet room into hiss. */
 const MAX_GAIN_DB = 30;
@@ -88,6 +89,11 @@ function buildAudioOutput(audioStream: number, loudnessLufs: number): string[] {
   });
 }
 
+/** One thread uses the least CPU, but cannot keep up with the encoder for HDR or for more than 1080p. */
+function getDecodeThreadCount({ width, height, colour }: Clip): number {
+  return needsColourTable(colour) || width * height > FULL_HD_PIXELS ? 4 : 1;
+}
+
 /** Writes the intro, and prints its frames at 0 s and 1 s as raw RGB for the poster. */
 export function buildTranscodeArguments(
   file: string,
@@ -96,8 +102,9 @@ export function buildTranscodeArguments(
   loudnessLufs: number | null,
 ): string[] {
   const stills = `trim=end_frame=${plan.frameRate + 1},framestep=${plan.frameRate},scale=in_color_matrix=bt709:flags=accurate_rnd+full_chroma_int,format=rgb24`;
+  const threadCount = getDecodeThreadCount(clip);
   return [
-    ...toArguments({ progress: 'pipe:2', filter_complex_threads: 1, threads: 1 }),
+    ...toArguments({ progress: 'pipe:2', filter_complex_threads: threadCount, threads: threadCount }),
     ...buildCutInput(file, plan),
     ...toArguments({
       filter_complex: `[0:${clip.videoStream}]${buildVideoFilters(clip, plan)},split[intro][copy];[copy]${stills}[stills]`,
