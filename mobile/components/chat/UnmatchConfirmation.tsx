@@ -1,6 +1,6 @@
 import { Confirmation } from '@/components/ui';
 import { useUnmatchMutation } from '@/store/matches/api';
-import { toFailure } from '@/utils/failure';
+import { getErrorMessage } from '@/utils/failure';
 import { isolateBidiText } from '@/utils/text';
 
 interface UnmatchConfirmationProps {
@@ -32,7 +32,7 @@ export function UnmatchConfirmation({
       message="Your chat disappears for both of you, and you can’t match again."
       confirmLabel="Unmatch"
       busy={isLoading}
-      error={error && toFailure(error).message}
+      error={getErrorMessage(error)}
       onConfirm={() => void confirmUnmatch()}
       onCancel={onCancel}
     />

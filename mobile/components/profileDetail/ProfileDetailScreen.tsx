@@ -40,7 +40,7 @@ export function ProfileDetailScreen({ navigation, route }: ScreenProps<'ProfileD
         {(card) => (
           <>
             <ProfileContent card={card} isPreview={isPreview} onIntroVisibilityChange={setIsIntroVisible} />
-            {hasActions && <ProfileActions card={card} />}
+            {hasActions && <ProfileActions card={card} isFromDeck={from === 'deck'} />}
           </>
         )}
       </QueryState>

@@ -5,7 +5,7 @@ import { LikeLimitSheet } from '@/components/discover/LikeLimitSheet';
 import { Button } from '@/components/ui';
 import { useSubmitSwipe } from '@/hooks/discover/useSubmitSwipe';
 
-export function SwipeButtons({ card, onSwiped }: { card: Card; onSwiped: () => void }) {
+export function SwipeButtons({ card, onSwiped }: { card: Card; onSwiped: (action: SwipeAction) => void }) {
   const submitSwipe = useSubmitSwipe(card);
   const hasSwiped = useRef(false);
 
@@ -13,7 +13,7 @@ export function SwipeButtons({ card, onSwiped }: { card: Card; onSwiped: () => v
   function swipeOnce(action: SwipeAction) {
     if (hasSwiped.current) return;
     hasSwiped.current = submitSwipe(action);
-    if (hasSwiped.current) onSwiped();
+    if (hasSwiped.current) onSwiped(action);
   }
 
   return (

@@ -12,7 +12,7 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 function RetryBanner() {
   const dispatch = useAppDispatch();
   const { top } = useSafeAreaInsets();
-  const [retry, retrying] = useAsyncAction(() => dispatch(checkConnection()));
+  const [retryConnection, isRetrying] = useAsyncAction(() => dispatch(checkConnection()));
   const message = useAppSelector(selectHasNetwork) ? 'Can’t reach Second Take' : 'You’re offline';
   useAnnouncement(message);
   return (
@@ -21,7 +21,7 @@ function RetryBanner() {
       <Text role="status" variant="small" weight="medium" className="flex-1">
         {message}
       </Text>
-      <Button compact variant="plain" label="Retry" busy={retrying} onPress={retry} />
+      <Button compact variant="plain" label="Retry" busy={isRetrying} onPress={retryConnection} />
     </View>
   );
 }
@@ -29,12 +29,12 @@ function RetryBanner() {
 /** Renders the retry banner above `children` while the server is unreachable. */
 export function RetryBannerLayout({ children }: { children: ReactNode }) {
   useNetworkListener();
-  const online = useAppSelector(selectIsOnline);
+  const isOnline = useAppSelector(selectIsOnline);
   const insets = useSafeAreaInsets();
-  const contentInsets = useMemo(() => (online ? insets : { ...insets, top: 0 }), [online, insets]);
+  const contentInsets = useMemo(() => (isOnline ? insets : { ...insets, top: 0 }), [isOnline, insets]);
   return (
     <>
-      {!online && <RetryBanner />}
+      {!isOnline && <RetryBanner />}
       <SafeAreaInsetsContext value={contentInsets}>
         <View className="flex-1">{children}</View>
       </SafeAreaInsetsContext>

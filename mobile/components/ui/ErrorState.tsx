@@ -10,12 +10,12 @@ interface ErrorStateProps {
 
 export function ErrorState({ error, busy, onRetry }: ErrorStateProps) {
   const { code, message } = toFailure(error);
-  const offline = code === 'unreachable';
+  const isOffline = code === 'unreachable';
   return (
     <EmptyState
-      icon={offline ? 'cloud-offline' : 'alert-circle'}
-      title={offline ? 'No connection' : 'That didn’t load'}
-      message={offline ? 'This will load as soon as you’re back online.' : message}
+      icon={isOffline ? 'cloud-offline' : 'alert-circle'}
+      title={isOffline ? 'No connection' : 'That didn’t load'}
+      message={isOffline ? 'This will load as soon as you’re back online.' : message}
     >
       <Button variant="secondary" icon="refresh" label="Try again" busy={busy} onPress={onRetry} />
     </EmptyState>

@@ -13,14 +13,14 @@ interface PhotoProps extends ViewProps {
 
 /** An image sized by `className`. `children` are rendered over it. */
 export function Photo({ uri, thumbhash, focus, label, className, children, ...viewProps }: PhotoProps) {
-  const described = label !== undefined;
+  const hasLabel = label !== undefined;
   return (
     <View className={joinClasses('overflow-hidden bg-raised', className)} {...viewProps}>
       <View
-        accessible={described}
+        accessible={hasLabel}
         role="img"
         aria-label={label}
-        aria-hidden={!described}
+        aria-hidden={!hasLabel}
         className="absolute inset-0"
       >
         <Image

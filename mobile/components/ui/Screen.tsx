@@ -22,8 +22,8 @@ interface ScreenProps {
 
 export function Screen({ header, footer, fixed, wideGutters, children }: ScreenProps) {
   const insets = useSafeAreaInsets();
-  const aboveTabBar = use(TabBarLayoutContext) !== undefined;
-  const bottom = aboveTabBar ? 0 : insets.bottom;
+  const isAboveTabBar = use(TabBarLayoutContext) !== undefined;
+  const bottom = isAboveTabBar ? 0 : insets.bottom;
   const [footerSize, onFooterLayout] = useLayoutSize();
   const gutters = wideGutters ? 'px-6' : 'px-4';
 

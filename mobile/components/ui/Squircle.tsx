@@ -14,14 +14,14 @@ interface SquircleProps extends ViewProps {
 export function Squircle({ radius, fill, style, children, ...view }: SquircleProps) {
   const color = useTheme().colors[fill];
   const [size, onLayout] = useLayoutSize();
-  const measured = size.height > 0;
+  const isMeasured = size.height > 0;
   return (
     <View
       {...view}
       onLayout={onLayout}
-      style={[!measured && { backgroundColor: color, borderRadius: radius }, style]}
+      style={[!isMeasured && { backgroundColor: color, borderRadius: radius }, style]}
     >
-      {measured && (
+      {isMeasured && (
         <View aria-hidden className="pointer-events-none absolute inset-0">
           <Svg {...size}>
             <Path

@@ -42,9 +42,9 @@ export function TextField({
 }: TextFieldProps) {
   const { colors, scheme } = useTheme();
   const [focused, setFocused] = useState(false);
-  const [revealed, setRevealed] = useState(false);
+  const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const isSearch = kind === 'search';
-  const oneLine = isSearch ? 'min-h-[46px] px-2.5' : 'min-h-[54px] px-4';
+  const singleLineClass = isSearch ? 'min-h-[46px] px-2.5' : 'min-h-[54px] px-4';
 
   return (
     <Field
@@ -66,11 +66,11 @@ export function TextField({
           cursorColor={colors.foreground}
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={1.8}
-          secureTextEntry={kind === 'password' && !revealed}
+          secureTextEntry={kind === 'password' && !isPasswordVisible}
           textAlignVertical={input.multiline ? 'top' : 'center'}
           className={joinClasses(
             'min-w-0 flex-1 font-regular text-[16px] text-foreground web:outline-none web:placeholder-shown:text-foreground',
-            input.multiline ? 'min-h-36 px-4 py-3.5 leading-[22px]' : oneLine,
+            input.multiline ? 'min-h-36 px-4 py-3.5 leading-[22px]' : singleLineClass,
           )}
           onFocus={(event) => {
             setFocused(true);
@@ -86,9 +86,9 @@ export function TextField({
         {kind === 'password' && (
           <IconButton
             variant="plain"
-            icon={revealed ? 'eye-off-outline' : 'eye-outline'}
-            label={revealed ? 'Hide what I typed' : 'Show what I typed'}
-            onPress={() => setRevealed(!revealed)}
+            icon={isPasswordVisible ? 'eye-off-outline' : 'eye-outline'}
+            label={isPasswordVisible ? 'Hide what I typed' : 'Show what I typed'}
+            onPress={() => setIsPasswordVisible(!isPasswordVisible)}
           />
         )}
         {isSearch && input.value !== '' && (
