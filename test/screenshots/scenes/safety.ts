@@ -68,7 +68,11 @@ export default {
     });
     await expect(page.getByText('No open reports')).toBeVisible();
     await captureState(page, 'moderation-queue-empty');
-    await page.getByRole('radio', { name: 'History' }).click();
+    await captureQueryStates(page, captureState, {
+      name: 'moderation-history',
+      endpoint: 'listModerationActions',
+      openScreen: () => page.getByRole('radio', { name: 'History' }).click(),
+    });
     await expect(page.getByText('No decisions yet')).toBeVisible();
     await captureState(page, 'moderation-history-empty');
 
@@ -96,7 +100,11 @@ export default {
     await page.getByRole('radio', { name: 'Queue' }).click();
     await expect(page.getByText(note)).toBeVisible();
     await captureState(page, 'moderation-queue');
-    await pressButton(page, /^Theo .*Harassment/);
+    await captureQueryStates(page, captureState, {
+      name: 'moderation-report',
+      endpoint: 'getReport',
+      openScreen: () => pressButton(page, /^Theo .*Harassment/),
+    });
     await expect(page.getByText('Profile when reported')).toBeVisible();
     await captureState(page, 'moderation-report');
     await pressButton(page, /^Play/);

@@ -23,6 +23,8 @@ export const getLaunchOptions = (): LaunchOptions => ({
     '--use-fake-device-for-media-stream',
     // Without a GPU, software compositing uses several times less CPU than GPU emulation.
     '--disable-gpu',
+    // Each browser context otherwise starts two renderers for the address bar.
+    '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,MediaRouter,OptimizationHints,PaintHolding',
   ],
 });
 
