@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { startPartialUpload } from '../server/media/support/partial-upload';
 import { fetchStatus, listFiles } from '../server/media/support/served-files';
-import { createTempDirectory, listScratchDirectories } from '../server/media/support/temp-directory';
+import { stubTempDirectory, listScratchDirectories } from '../server/media/support/temp-directory';
 import { findFreePort } from '../../dev/server/free-port';
 import { clipFile } from '../support/media-fixtures';
 import { addMember } from '../support/members';
@@ -15,8 +15,7 @@ import { spawnServer } from '../support/server-process';
 import { processed, upload, uploadAndWait } from '../support/uploads';
 
 const api = await serverForFile({ environment: { ROLE: 'api' } });
-const tempDirectory = await createTempDirectory();
-vi.stubEnv('TMPDIR', tempDirectory);
+const tempDirectory = await stubTempDirectory();
 const clip = await clipFile(15);
 
 const spawnWorker = () => spawnServer({ ...api.environment, ROLE: 'worker' });

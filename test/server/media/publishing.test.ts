@@ -11,11 +11,10 @@ import { processed, upload, uploadAndWait } from '../../support/uploads';
 import { startPartialUpload } from './support/partial-upload';
 import { listFiles } from './support/served-files';
 import { STUB_FILES, stubAdapters } from './support/stub-adapters';
-import { createTempDirectory, listScratchDirectories } from './support/temp-directory';
+import { stubTempDirectory, listScratchDirectories } from './support/temp-directory';
 
 const server = await serverForFile({ adapters: stubAdapters });
-const tempDirectory = await createTempDirectory();
-vi.stubEnv('TMPDIR', tempDirectory);
+const tempDirectory = await stubTempDirectory();
 const viewer = await addMember(server);
 const largeFile = await fileOf(Buffer.alloc(100_000));
 

@@ -4,7 +4,7 @@ import { copyFile, truncate } from 'node:fs/promises';
 import { join } from 'node:path';
 import { LIMITS, type MediaKind } from '@second-take/contract';
 import sharp from 'sharp';
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   clipFile,
   facelessPhotoFile,
@@ -19,12 +19,11 @@ import { upload, uploadAndWait } from '../../support/uploads';
 import { createPatternHeic } from './support/heic-fixture';
 import { startPartialUpload } from './support/partial-upload';
 import { listFiles } from './support/served-files';
-import { createTempDirectory, listScratchDirectories } from './support/temp-directory';
+import { stubTempDirectory, listScratchDirectories } from './support/temp-directory';
 import { BROWSER_MP4, BROWSER_WEBM, createPatternClip } from './support/video-fixtures';
 
 const server = await serverForFile();
-const tempDirectory = await createTempDirectory();
-vi.stubEnv('TMPDIR', tempDirectory);
+const tempDirectory = await stubTempDirectory();
 
 /** Uploads `path`, checks that it leaves no file and no change to the profile, and returns the HTTP error or the job's failure. */
 async function uploadUnusableFile(kind: MediaKind, path: string) {
