@@ -21,4 +21,10 @@ export const waitForStablePage = (page: Page) =>
       await waitForFrame();
     }
     observer.disconnect();
+
+    // CSS animations, such as a sheet's fade-in, cause no mutations.
+    const finiteAnimations = document
+      .getAnimations()
+      .filter(({ effect }) => effect?.getTiming().iterations === 1);
+    await Promise.allSettled(finiteAnimations.map(({ finished }) => finished));
   });

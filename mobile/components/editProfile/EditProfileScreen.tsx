@@ -40,12 +40,14 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
             icon="reader"
             label="Bio"
             detail={bio || 'Say a little more.'}
+            maxDetailLines={2}
             onPress={() => navigation.navigate('EditBio')}
           />
           <Row
             icon="sparkles"
             label="Interests"
             detail={interestSummary || 'Choose what you’re into.'}
+            maxDetailLines={2}
             onPress={() => navigation.navigate('EditInterests')}
           />
           <Row

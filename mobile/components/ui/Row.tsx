@@ -8,6 +8,7 @@ import { Touchable } from './Touchable';
 export interface RowProps {
   label: string;
   detail?: string;
+  maxDetailLines?: number;
   icon?: IconName;
   /** Replaces the icon, for example with an avatar. */
   leading?: ReactNode;
@@ -20,7 +21,18 @@ export interface RowProps {
   onPress?: () => void;
 }
 
-export function Row({ label, detail, icon, leading, value, trailing, danger, disabled, onPress }: RowProps) {
+export function Row({
+  label,
+  detail,
+  maxDetailLines,
+  icon,
+  leading,
+  value,
+  trailing,
+  danger,
+  disabled,
+  onPress,
+}: RowProps) {
   const tone = danger ? 'error' : 'foreground';
   const chevron = onPress && <Icon name="chevron-forward" size={16} tone="muted" />;
   const content = (
@@ -31,7 +43,7 @@ export function Row({ label, detail, icon, leading, value, trailing, danger, dis
           {label}
         </Text>
         {detail !== undefined && (
-          <Text variant="caption" tone="muted">
+          <Text variant="caption" tone="muted" numberOfLines={maxDetailLines}>
             {detail}
           </Text>
         )}
