@@ -1,5 +1,6 @@
+import { getButton } from '../support/browser/account';
 import { expect, test } from '../support/browser/fixtures';
-import { chooseFromLibrary, getButton, rewindSetup } from '../support/browser/profile-setup';
+import { chooseFromLibrary, rewindSetup } from '../support/browser/profile-setup';
 import { clipFile } from '../support/media-fixtures';
 import { addMember } from '../support/members';
 

@@ -1,10 +1,6 @@
+import { getButton } from '../support/browser/account';
 import { expect, test } from '../support/browser/fixtures';
-import {
-  addPhotos,
-  chooseFromLibrary,
-  getButton,
-  previewAndUseIntro,
-} from '../support/browser/profile-setup';
+import { addPhotos, chooseFromLibrary, previewAndUseIntro } from '../support/browser/profile-setup';
 import { clipFile, facePhotoFile } from '../support/media-fixtures';
 import { addMember } from '../support/members';
 import { LISBON } from '../support/places';

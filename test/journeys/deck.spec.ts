@@ -1,11 +1,11 @@
 import sharp from 'sharp';
+import { getButton } from '../support/browser/account';
 import { dragCard, getTopCard, getTopCardName, swipeCard } from '../support/browser/deck';
 import { expect, test } from '../support/browser/fixtures';
 import { delayEndpoint } from '../support/browser/network';
 import { addMember } from '../support/members';
 import { getSavedSwipes } from '../support/swipes';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const countPlayingVideos = (page) =>
   page.locator('video').evaluateAll((videos) => videos.filter((video) => !video.paused).length);
 

@@ -1,13 +1,8 @@
-import { getField, pasteMailedCode, pressButton, submitSignUp } from '../support/browser/account';
+import { getButton, getField, pasteMailedCode, pressButton, submitSignUp } from '../support/browser/account';
 import { getBubble, openChat, sendMessage } from '../support/browser/chat';
 import { getTopCard } from '../support/browser/deck';
 import { expect, test } from '../support/browser/fixtures';
-import {
-  addPhotos,
-  chooseFromLibrary,
-  getButton,
-  previewAndUseIntro,
-} from '../support/browser/profile-setup';
+import { addPhotos, chooseFromLibrary, previewAndUseIntro } from '../support/browser/profile-setup';
 import { clipFile, facePhotoFile } from '../support/media-fixtures';
 import { LISBON } from '../support/places';
 

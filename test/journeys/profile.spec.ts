@@ -1,9 +1,9 @@
+import { getButton } from '../support/browser/account';
 import { expect, test } from '../support/browser/fixtures';
 import { delayEndpoint } from '../support/browser/network';
 import {
   chooseFromLibrary,
   createUnplayableClip,
-  getButton,
   openEditProfile,
   previewAndUseIntro,
   rewindSetup,

@@ -1,3 +1,4 @@
+import { pressButton } from '../../support/browser/account';
 import {
   getBubble,
   getChatsTab,
@@ -15,8 +16,6 @@ import { MAX_LENGTH_PROFILE, RIGHT_TO_LEFT_PROFILE } from '../edge-case-profiles
 import type { Scenes } from '../scene-runner';
 
 const getTimeFromNow = (hours) => new Date(Date.now() + hours * 3_600_000);
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 async function addDemoMatch(harness, viewer, name, options?) {
   const member = await harness.addDemoMember(name, options);

@@ -1,3 +1,4 @@
+import { getButton } from '../../support/browser/account';
 import { dragCard, getTopCard } from '../../support/browser/deck';
 import { expect } from '../../support/browser/fixtures';
 import { delayEndpoint, failEndpoint } from '../../support/browser/network';
@@ -5,8 +6,6 @@ import { addMember } from '../../support/members';
 import { setLikesUsed } from '../../support/swipes';
 import { MAX_LENGTH_PROFILE, RIGHT_TO_LEFT_PROFILE } from '../edge-case-profiles';
 import type { Scenes } from '../scene-runner';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 export default {
   async 'card, profile and match'(harness, captureState) {

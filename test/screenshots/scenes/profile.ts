@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { getButton } from '../../support/browser/account';
 import { drawnMedia } from '../../../dev/server/art/drawn-media';
 import { castMember } from '../../../dev/server/demo/cast';
 import { expect } from '../../support/browser/fixtures';
@@ -7,7 +8,6 @@ import {
   addPhotos,
   chooseFromLibrary,
   createUnplayableClip,
-  getButton,
   getHeading,
   openEditProfile,
   rewindSetup,

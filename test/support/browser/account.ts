@@ -13,8 +13,10 @@ export const getHeading = (page: Page, name: string) => page.getByRole('heading'
 export const getField = (page: Page, label: string) =>
   page.getByLabel(label, { exact: true }).filter({ visible: true });
 
-export const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
+export const getButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+
+export const pressButton = (page: Page, name: string | RegExp) => getButton(page, name).click();
 
 export const pressSheetButton = (page: Page, name: string) =>
   page.getByRole('dialog').getByRole('button', { name, exact: true }).click();

@@ -3,9 +3,8 @@ import type { SetupStep } from '@second-take/contract';
 import { ffmpegFile } from '../media-fixtures';
 import type { Member } from '../members';
 import type { TestServer } from '../server';
+import { getButton } from './account';
 
-export const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 export const getHeading = (page: Page, name: string) => page.getByRole('heading', { name });
 
 /** Turns a live `member` into one whose setup resumes at `step`. */
