@@ -10,6 +10,7 @@ import notices from './migrations/007-notices';
 import safety from './migrations/008-safety';
 import viewsAndPlus from './migrations/009-views-and-plus';
 import discovery from './migrations/010-discovery';
+import candidateIndex from './migrations/011-candidate-index';
 
 const STATEMENTS = {
   '001-accounts': accounts,
@@ -22,6 +23,7 @@ const STATEMENTS = {
   '008-safety': safety,
   '009-views-and-plus': viewsAndPlus,
   '010-discovery': discovery,
+  '011-candidate-index': candidateIndex,
 };
 
 const toMigration = (statements: string): Migration => ({
@@ -30,11 +32,14 @@ const toMigration = (statements: string): Migration => ({
   },
 });
 
-export async function migrate(db: Db): Promise<void> {
+export function createMigrator(db: Db): Migrator {
   const migrations = Object.fromEntries(
     Object.entries(STATEMENTS).map(([name, text]) => [name, toMigration(text)]),
   );
-  const migrator = new Migrator({ db, provider: { getMigrations: () => Promise.resolve(migrations) } });
-  const { error } = await migrator.migrateToLatest();
+  return new Migrator({ db, provider: { getMigrations: () => Promise.resolve(migrations) } });
+}
+
+export async function migrate(db: Db): Promise<void> {
+  const { error } = await createMigrator(db).migrateToLatest();
   if (error) throw new Error('The database could not be migrated.', { cause: error });
 }

@@ -5,6 +5,13 @@ export const pass = (from, to) => from.api.swipe({ body: { toUserId: to.id, acti
 export const pause = (member, paused = true) => member.api.updateSettings({ body: { paused } });
 export const deckOf = async (member) => (await member.api.discover()).items.map(({ userId }) => userId);
 
+let positionCount = 0;
+/** Beyond the distance limit of every other test's members. */
+export function createIsolatedPosition() {
+  positionCount++;
+  return { lat: 5 * Math.floor(positionCount / 36), lng: 5 * (positionCount % 36) };
+}
+
 export const addMembers = (server, count, options = {}) =>
   Promise.all(Array.from({ length: count }, () => addMember(server, options)));
 

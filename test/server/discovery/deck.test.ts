@@ -2,16 +2,21 @@ import { Card } from '@second-take/contract';
 import { expect, test } from 'vitest';
 import { addMember } from '../../support/members';
 import { serverForFile } from '../../support/server-for-file';
-import { addMembers, addRating, block, deckOf, like, pause, setAccount } from './actions';
+import {
+  addMembers,
+  addRating,
+  block,
+  createIsolatedPosition,
+  deckOf,
+  like,
+  pause,
+  setAccount,
+} from './actions';
 
 const server = await serverForFile();
 
-let towns = 0;
-/** Out of reach of every other test's members. */
-const newTown = () => ({ lat: 0, lng: 10 * towns++ });
-
 test('a card holds exactly the fields of a Card, with the distance in whole km and never 0', async () => {
-  const position = newTown();
+  const position = createIsolatedPosition();
   const [ana, neighbour, hider] = await addMembers(server, 3, { position });
   const further = await addMember(server, { position: { ...position, lat: 0.1 } });
   await hider.api.updateSettings({ body: { hideDistance: true } });
@@ -27,7 +32,7 @@ test('a card holds exactly the fields of a Card, with the distance in whole km a
 });
 
 test('a non-binary member with a custom label and someone seeking women and non-binary people see each other', async () => {
-  const position = newTown();
+  const position = createIsolatedPosition();
   const kit = await addMember(server, { position, gender: 'Demigirl', genderGroup: 'nonbinary' });
   const seeker = await addMember(server, { position, preferences: { genders: ['woman', 'nonbinary'] } });
   const man = await addMember(server, { position, gender: 'Man', genderGroup: 'man' });
@@ -37,35 +42,35 @@ test('a non-binary member with a custom label and someone seeking women and non-
 });
 
 test('the deck is the best 20, and ties break by id', async () => {
-  const position = newTown();
+  const position = createIsolatedPosition();
   const [ana, kindred] = await addMembers(server, 2, { position, interests: ['hiking'] });
   const alike = await addMembers(server, 22, { position });
   expect(await deckOf(ana)).toEqual([kindred.id, ...alike.map(({ id }) => id).sort()].slice(0, 20));
 });
 
 test('a "no" rating removes the ratee from the rater’s deck, and not the reverse', async () => {
-  const [ana, ben] = await addMembers(server, 2, { position: newTown() });
+  const [ana, ben] = await addMembers(server, 2, { position: createIsolatedPosition() });
   await addRating(server, ana, ben, 'no');
   expect(await deckOf(ana)).toEqual([]);
   expect(await deckOf(ben)).toEqual([ana.id]);
 });
 
 test('a recheck drops a card that was swiped on another device', async () => {
-  const [ana, ben, cy] = await addMembers(server, 3, { position: newTown() });
+  const [ana, ben, cy] = await addMembers(server, 3, { position: createIsolatedPosition() });
   await like(ana, ben);
   const { items } = await ana.api.recheckCards({ body: { userIds: [ben.id, cy.id] } });
   expect(items.map(({ userId }) => userId)).toEqual([cy.id]);
 });
 
 test('members who are paused or not live do not browse', async () => {
-  const paused = await addMember(server, { position: newTown() });
+  const paused = await addMember(server, { position: createIsolatedPosition() });
   await pause(paused);
   for (const member of [paused, await addMember(server, { live: false })])
     await expect(member.api.discover()).rejects.toMatchObject({ status: 409, code: 'not_browsing' });
 });
 
 test('someone who pauses or blocks me after my deck was cached is refused and dropped from it', async () => {
-  const [ana, pauser, blocker, ...rest] = await addMembers(server, 5, { position: newTown() });
+  const [ana, pauser, blocker, ...rest] = await addMembers(server, 5, { position: createIsolatedPosition() });
   const userIds = [pauser, ...rest, blocker].map(({ id }) => id);
   await pause(pauser);
   await block(server, blocker, ana);
@@ -79,7 +84,7 @@ test('someone who pauses or blocks me after my deck was cached is refused and dr
 
 test('99 means 99 and over, and someone born on 29 February ages on 1 March', async () => {
   server.clock.set('2030-02-28T12:00Z');
-  const position = newTown();
+  const position = createIsolatedPosition();
   const ana = await addMember(server, { position, preferences: { ageMin: 30 } });
   const elder = await addMember(server, { position, age: 104 });
   const leapling = await addMember(server, { position, dob: '2000-02-29' });
@@ -89,9 +94,9 @@ test('99 means 99 and over, and someone born on 29 February ages on 1 March', as
 });
 
 test('two open transactions on one member, locking in opposite orders, both reach the deck', async () => {
-  const position = newTown();
+  const position = createIsolatedPosition();
   const ana = await addMember(server, { position });
-  const ben = await addMember(server, { position: newTown() });
+  const ben = await addMember(server, { position: createIsolatedPosition() });
   await pause(ben);
 
   const [moving, resuming] = await Promise.all([1, 2].map(() => server.db.startTransaction().execute()));

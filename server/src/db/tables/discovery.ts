@@ -11,21 +11,4 @@ export interface DiscoveryTables {
   };
   dailyQuotas: { userId: string; day: string; likesUsed: number };
   interestBits: { id: string; place: number };
-  /** Kept by triggers. Its migration explains each column. */
-  candidates: {
-    userId: string;
-    x: number;
-    y: number;
-    z: number;
-    reach: number;
-    born: number;
-    gender: number;
-    intent: number;
-    traits: number;
-    refuses: number;
-    ageMin: number;
-    ageMax: number;
-    interestCount: number;
-    interests: string;
-  };
 }

@@ -1,5 +1,6 @@
 import { endpoints } from '@second-take/contract';
 import type { Feature } from '../../platform/feature';
+import { startCandidateIndex } from './candidate-index';
 import { loadDeck, recheckDeck } from './deck';
 import { assignInterestBits } from './interest-bits';
 import { forgetOldQuotas } from './like-quota';
@@ -10,8 +11,10 @@ export { likesLeft } from './like-quota';
 
 export const discovery: Feature = {
   prepare: assignInterestBits,
-  routes({ ctx, route }) {
-    route(endpoints.discover, async ({ caller }) => ({ items: await loadDeck(ctx, caller) }));
+  async routes({ ctx, route, http }) {
+    const candidateIndex = await startCandidateIndex(ctx);
+    http.addHook('onClose', () => candidateIndex.stop());
+    route(endpoints.discover, async ({ caller }) => ({ items: await loadDeck(ctx, candidateIndex, caller) }));
     route(endpoints.recheckCards, async ({ caller, body }) => ({
       items: await recheckDeck(ctx, caller, body.userIds),
     }));

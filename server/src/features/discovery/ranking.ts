@@ -1,80 +1,80 @@
-import { sql } from 'kysely';
 import { HOUR } from '../../platform/time';
+import type { CandidateGrid } from './candidate-grid';
+import type { CandidateRecord } from './candidate-record';
 import type { Searcher } from './searcher';
 
 const WEIGHT = { preferenceFit: 0.35, interestOverlap: 0.25, likeBack: 0.2, recency: 0.1, distance: 0.1 };
-const BOOST_STEP = 0.01;
 const AGE_SPAN_YEARS = 20;
 const WEEK_HOURS = 168;
 /** One year, between dates written as 19950615. */
 const YEAR = 10_000;
+const GENDERS = [0, 1, 2];
 
-const castFloat = (value: number) => sql`${value}::float8`;
-const castInteger = (value: number) => sql`${value}::integer`;
+const computeAge = ({ today }: Searcher, candidate: CandidateRecord) =>
+  Math.floor((today - candidate.birthDate) / YEAR);
 
-/**
- * A query for the rows of `candidates` that may be shown to the searcher, optionally only among `userIds`.
- * It adds the column `cosine`, of the angle between the two positions, which falls as the distance grows.
- */
-export const selectEligibleCandidates = (me: Searcher, userIds?: string[]) => sql`
-  select * from (
-    select user_id, born, intent, reach, interests, interest_count, like_rates, active_ms, boost,
-      x * ${castFloat(me.x)} + y * ${castFloat(me.y)} + z * ${castFloat(me.z)} as cosine
-    from candidates
-    where shelf = any(${me.shelves}::smallint[])
-      and ${userIds ? sql`user_id = any(${userIds})` : sql`cell = any(${me.cells}::integer[])`}
-      -- The candidate fits the searcher's preferences.
-      and gender = any(${me.genders}::smallint[])
-      and born > ${me.today - (me.ageMax + 1) * YEAR} and born <= ${me.today - me.ageMin * YEAR}
-      and traits & ${me.refuses}::smallint = 0
-      -- The searcher fits the candidate's.
-      and age_min <= ${me.age} and age_max >= ${me.age}
-      and refuses & ${me.traits}::smallint = 0
-    -- An optimisation fence: without it, every partition would build its own hash of the excluded ids.
-    offset 0
-  ) mutual_fits
-  where cosine >= ${castFloat(me.reach)}
-    -- The array hides the row count from the planner, which stops hashing a list that exceeds work_mem.
-    and user_id not in (select unnest(array(
-      select ${me.userId}::uuid
-      union all select to_user_id from swipes where from_user_id = ${me.userId}
-        and ${userIds ? sql`to_user_id = any(${userIds})` : sql`true`}
-      union all select blocked_id from blocks where blocker_id = ${me.userId}
-      union all select blocker_id from blocks where blocked_id = ${me.userId}
-      union all select ratee_id from date_ratings where rater_id = ${me.userId} and answer = 'no'
-    )))`;
+/** The cosine of the angle between two positions, which falls as the distance grows. */
+const computeCosine = (one: CandidateRecord, other: CandidateRecord) =>
+  one.x * other.x + one.y * other.y + one.z * other.z;
 
-/**
- * Orders the rows of `selectEligibleCandidates` as their scores do. It is evaluated for every eligible
- * member, so each term reads its columns once, and addends that are the same for all rows are left out.
- */
-export function buildScoreExpression(me: Searcher) {
-  const fitShare = WEIGHT.preferenceFit / 3;
-  const idealAge = Math.min(Math.max(me.age, me.ageMin), me.ageMax);
-  const age = sql`(${castInteger(me.today)} - born) / ${castInteger(YEAR)}`;
-  const ageGap = sql`least(abs(${age} - ${castInteger(idealAge)}), ${castInteger(AGE_SPAN_YEARS)})`;
-  // One step between intents costs half of the intent fit, which equals half of AGE_SPAN_YEARS.
-  const intentGap = sql`abs(intent - ${castInteger(me.intent)}) * ${castInteger(AGE_SPAN_YEARS / 2)}`;
-  const preferenceFit = sql`
-    case when cosine >= reach then ${castFloat(fitShare)} else 0 end
-    - ${castFloat(fitShare / AGE_SPAN_YEARS)} * (${ageGap} + ${intentGap})`;
+const fitsPreferences = (seeker: CandidateRecord, member: CandidateRecord, memberAge: number) =>
+  memberAge >= seeker.ageMin && memberAge <= seeker.ageMax && (member.traits & seeker.excludedTraits) === 0;
 
-  // The Jaccard index, shared / (listed − shared), equals listed / (listed − shared) − 1. A searcher without
-  // interests shares none, and counting one for them keeps the divisor above 0.
-  const listed = sql`(interest_count + ${castInteger(Math.max(1, me.interestCount))})`;
-  const shared = sql`bit_count(interests & ${me.interests}::bit(128))`;
-  const interestOverlap = sql`${castFloat(WEIGHT.interestOverlap)} * ${listed} / (${listed} - ${shared})`;
+export function isEligible(searcher: Searcher, candidate: CandidateRecord): boolean {
+  const { record: me } = searcher;
+  return (
+    fitsPreferences(me, candidate, computeAge(searcher, candidate)) &&
+    fitsPreferences(candidate, me, searcher.age) &&
+    computeCosine(me, candidate) >= me.minCosine &&
+    !searcher.excludedNumbers.has(candidate.memberNumber)
+  );
+}
 
-  const likeBack = sql`${castFloat(WEIGHT.likeBack / 255)} * get_byte(like_rates, ${me.cohort})`;
+export function computeScore(searcher: Searcher, candidate: CandidateRecord): number {
+  const { record: me } = searcher;
+  const cosine = computeCosine(me, candidate);
 
-  const idleHours = sql`greatest((${me.now.getTime()}::bigint - active_ms) / ${castInteger(HOUR)}, 0)`;
-  const recency = sql`${castFloat(WEIGHT.recency * WEEK_HOURS)} / (${castInteger(WEEK_HOURS)} + ${idleHours})`;
+  const idealAge = Math.min(Math.max(searcher.age, me.ageMin), me.ageMax);
+  const ageFit = Math.max(0, 1 - Math.abs(computeAge(searcher, candidate) - idealAge) / AGE_SPAN_YEARS);
+  // Serious is 0, either is 1 and casual is 2.
+  const intentFit = 1 - Math.abs(candidate.intent - me.intent) / 2;
+  const reachFit = cosine >= candidate.minCosine ? 1 : 0;
 
+  const sharedCount = me.countSharedInterests(candidate);
+  const unionCount = me.interestCount + candidate.interestCount - sharedCount;
+  const idleHours = Math.max(0, Math.floor((searcher.nowMs - candidate.lastActiveMs) / HOUR));
   // Rounding leaves the searcher's vector slightly off unit length, and acos is steepest at 1.
-  const squaredLength = me.x * me.x + me.y * me.y + me.z * me.z;
-  const angle = sql`acos(least(cosine / ${castFloat(squaredLength)}, 1))`;
-  const distanceCost = sql`${castFloat(WEIGHT.distance / Math.acos(me.reach))} * ${angle}`;
+  const angle = Math.acos(Math.min(1, cosine / computeCosine(me, me)));
 
-  const boost = sql`${castFloat(BOOST_STEP)} * boost`;
-  return sql`${preferenceFit} + ${interestOverlap} + ${likeBack} + ${recency} - ${distanceCost} + ${boost}`;
+  return (
+    (WEIGHT.preferenceFit * (ageFit + intentFit + reachFit)) / 3 +
+    (WEIGHT.interestOverlap * sharedCount) / Math.max(1, unionCount) +
+    WEIGHT.likeBack * candidate.getLikeRate(searcher.cohort) +
+    WEIGHT.recency / (1 + idleHours / WEEK_HOURS) +
+    WEIGHT.distance * (1 - angle / Math.acos(me.minCosine)) +
+    candidate.boostHundredths / 100
+  );
+}
+
+interface RankedCandidate {
+  candidate: CandidateRecord;
+  score: number;
+}
+
+const ranksAbove = (one: RankedCandidate, other: RankedCandidate) =>
+  one.score === other.score ? one.candidate.userId < other.candidate.userId : one.score > other.score;
+
+/** Scores every eligible candidate, and returns the user ids of the best `limit`, best first. */
+export function rankCandidates(grid: CandidateGrid, searcher: Searcher, limit: number): string[] {
+  const genders = GENDERS.filter((gender) => (searcher.record.excludedTraits & (1 << gender)) === 0);
+  const best: RankedCandidate[] = [];
+  grid.visitRecordsNear(searcher.record, genders, (candidate) => {
+    if (!isEligible(searcher, candidate)) return;
+    const score = computeScore(searcher, candidate);
+    if (score < (best[limit - 1]?.score ?? -Infinity)) return;
+    const ranked = { candidate, score };
+    best.splice(best.findLastIndex((other) => ranksAbove(other, ranked)) + 1, 0, ranked);
+    if (best.length > limit) best.pop();
+  });
+  return best.map(({ candidate }) => candidate.userId);
 }

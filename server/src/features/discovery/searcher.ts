@@ -1,8 +1,7 @@
-import type { Selectable } from 'kysely';
-import type { Tables } from '../../db/connection';
 import type { Caller } from '../../platform/access';
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
+import { type CandidateRecord, parseRecord, RECORD_SQL } from './candidate-record';
 
 /** Only someone who can be found in Discover may browse it. */
 export const createNotBrowsingError = ({ status }: Caller) =>
@@ -13,62 +12,50 @@ export const createNotBrowsingError = ({ status }: Caller) =>
       : 'Your profile isn’t live. Finish it to start browsing.',
   );
 
-type OwnColumn =
-  | 'userId'
-  | 'x'
-  | 'y'
-  | 'z'
-  | 'reach'
-  | 'intent'
-  | 'traits'
-  | 'refuses'
-  | 'ageMin'
-  | 'ageMax'
-  | 'interests'
-  | 'interestCount';
-
-interface SearcherRow extends Pick<Selectable<Tables['candidates']>, OwnColumn> {
+export interface Searcher {
+  record: CandidateRecord;
   age: number;
   cohort: number;
-  /** The genders, grid cells and partitions of `candidates` to search. */
-  genders: number[];
-  cells: number[];
-  shelves: number[];
-}
-
-export interface Searcher extends SearcherRow {
-  now: Date;
+  /** The searcher, and whoever they have swiped on, rated "no", blocked or been blocked by. */
+  excludedNumbers: Set<number>;
+  nowMs: number;
   /** The UTC date, as 20300615. */
   today: number;
 }
 
-// Prepared, because planning a look-up across all partitions takes longer than running it.
+interface SearcherRow extends Pick<Searcher, 'age' | 'cohort'> {
+  record: Buffer;
+  excludedChunks: number[][];
+}
+
 const SEARCHER_QUERY = {
-  name: 'load-searcher',
+  name: 'load searcher',
   text: `
-    select user_id as "userId", x, y, z, reach, me.intent, traits, refuses,
-      age_min as "ageMin", age_max as "ageMax", me.interests, interest_count as "interestCount",
-      age, cohort_of(me.gender, age) as cohort, genders, cells,
-      array(
-        select distinct shelf_of(nearby_cell, shown_gender)
-        from unnest(cells) nearby_cell, unnest(genders) shown_gender
-      ) as shelves
-    from candidates me join profiles using (user_id),
-      grid_cells_within(lat, lng, acos(reach)) cells,
-      lateral (
-        select
-          ($2 - born) / 10000 as age,
-          array(select number from generate_series(0, 2) number where refuses & (1 << number) = 0) as genders
-      ) derived
+    select ${RECORD_SQL} as record, age, cohort_of(gender, age) as cohort,
+      (
+        select json_agg(member_numbers) from (
+          select member_numbers from swipe_chunks where user_id = $1
+          union all
+          select array(select member_number from users where id = any(array(
+            select $1
+            union all select blocked_id from blocks where blocker_id = $1
+            union all select blocker_id from blocks where blocked_id = $1
+            union all select ratee_id from date_ratings where rater_id = $1 and answer = 'no'
+          )))
+        ) chunks
+      ) as "excludedChunks"
+    from candidates, lateral (select ($2 - birth_date) / 10000 as age) derived
     where user_id = $1`,
 };
 
-/** Loads the caller's own row of `candidates`, and the search area derived from it. */
 export async function loadSearcher({ pool, clock }: Context, caller: Caller): Promise<Searcher> {
   const now = clock.now();
   const today = Number(now.toISOString().slice(0, 10).replaceAll('-', ''));
   const { rows } = await pool.query<SearcherRow>({ ...SEARCHER_QUERY, values: [caller.id, today] });
-  const [searcher] = rows;
-  if (!searcher) throw createNotBrowsingError(caller);
-  return { ...searcher, now, today };
+  const [row] = rows;
+  if (!row) throw createNotBrowsingError(caller);
+  const excludedNumbers = new Set<number>();
+  for (const chunk of row.excludedChunks) for (const memberNumber of chunk) excludedNumbers.add(memberNumber);
+  const { age, cohort } = row;
+  return { record: parseRecord(row.record), age, cohort, excludedNumbers, nowMs: now.getTime(), today };
 }
