@@ -1,6 +1,7 @@
 import { userInfo } from 'node:os';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { enablePreparedQueries } from './prepared-query';
 import type { AccountTables } from './tables/accounts';
 import type { CityTables } from './tables/cities';
 import type { DateTables } from './tables/dates';
@@ -53,7 +54,7 @@ export function connect(
   // A connection that is cut while checked out emits on itself, not on the pool.
   pool.on('connect', (client) => client.on('error', onLost));
   const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: enablePreparedQueries(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   return { pool, db };

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import type { Context } from './context';
 import { Refusal } from './errors';
 import { answerError } from './http-errors';
@@ -18,6 +19,12 @@ function closeIdleConnectionsDuringShutdown(http: FastifyInstance): void {
     http.server.once('close', () => clearInterval(timer));
     done();
   });
+}
+
+/** Parsing drops every field that `schema` does not name, and throws on a reply that breaks the contract. */
+function compileSerializer({ schema }: { schema: z.ZodType }) {
+  const compiledSchema = z.compile(schema);
+  return (reply: unknown) => JSON.stringify(compiledSchema.parse(reply));
 }
 
 export async function createHttp({ settings, log }: Context): Promise<FastifyInstance> {
@@ -36,7 +43,7 @@ export async function createHttp({ settings, log }: Context): Promise<FastifyIns
 
   closeIdleConnectionsDuringShutdown(http);
   http.setValidatorCompiler(validatorCompiler);
-  http.setSerializerCompiler(serializerCompiler);
+  http.setSerializerCompiler(compileSerializer);
   http.setErrorHandler(answerError);
   http.setNotFoundHandler(() => {
     throw new Refusal('not_found', 'There is nothing at that address.');

@@ -1,10 +1,25 @@
-import type { Authenticate } from '../../platform/access';
+import { sql } from 'kysely';
+import { definePreparedQuery } from '../../db/prepared-query';
+import type { Authenticate, Caller } from '../../platform/access';
 import type { Context } from '../../platform/context';
-import { earlier, MINUTE, ZONE_COLUMNS } from '../../platform/time';
+import { earlier, type MemberZone, MINUTE } from '../../platform/time';
 import { readAccessToken } from './access-tokens';
 
 // Ranking counts whole hours since a member was active, so a write for every request would be wasted.
 const ACTIVITY_GRAIN = 15 * MINUTE;
+
+interface AccountRow extends MemberZone, Pick<Caller, 'id' | 'role'> {
+  status: Caller['status'] | 'deleted';
+  confirmedAt: Date | null;
+  lastActiveAt: Date;
+}
+
+const queryAccount = definePreparedQuery(
+  'load account by sign-in',
+  sql<AccountRow>`
+    select users.id, role, status, confirmed_at, last_active_at, time_zone, held_day, held_day_ends_at
+    from sign_ins join users on users.id = user_id where sign_ins.id = $1`,
+);
 
 /** Reads the account afresh each time, so that suspension, deletion and sign-out apply whatever the token says. */
 export const createAuthenticator =
@@ -12,12 +27,7 @@ export const createAuthenticator =
   async (accessToken) => {
     const token = await readAccessToken(ctx, accessToken);
     if (!token) return undefined;
-    const account = await ctx.db
-      .selectFrom('signIns')
-      .innerJoin('users', 'users.id', 'signIns.userId')
-      .select(['users.id', 'role', 'status', 'confirmedAt', 'lastActiveAt', ...ZONE_COLUMNS])
-      .where('signIns.id', '=', token.signInId)
-      .executeTakeFirst();
+    const [account] = await queryAccount(ctx.db, [token.signInId]);
     if (!account) return undefined;
     const { status, confirmedAt, lastActiveAt, ...member } = account;
     if (status === 'deleted') return undefined;

@@ -14,7 +14,8 @@ import { serveFile } from './serve';
 import { uploadMedia } from './upload';
 
 export { approveFirstPhoto, removeAllMedia, setMediaHidden } from './oversight';
-export { loadOwnMedia, loadPublishedMedia } from './queries';
+export type { CardMediaRow } from './present';
+export { loadOwnMedia, selectCardMedia, toCardMedia } from './queries';
 export { toMedia };
 
 export const media: Feature = {

@@ -4,31 +4,28 @@ import type { Context } from '../../platform/context';
 import { linksTo } from './links';
 
 /** The columns of `media` that a card needs. */
-export const CARD_MEDIA_COLUMNS = [
-  'id',
-  'width',
-  'height',
-  'thumbhash',
-  'focusX',
-  'focusY',
-  'durationSec',
-  'prompt',
-  'caption',
-] as const;
+export type CardMediaRow = Pick<
+  MediaRow,
+  | 'id'
+  | 'kind'
+  | 'width'
+  | 'height'
+  | 'thumbhash'
+  | 'focusX'
+  | 'focusY'
+  | 'durationSec'
+  | 'prompt'
+  | 'caption'
+>;
 
-type CardMediaRow = Pick<MediaRow, (typeof CARD_MEDIA_COLUMNS)[number]>;
-
-const toImageFields = ({ id, width, height, thumbhash }: CardMediaRow) => ({
-  id,
-  width: width ?? 0,
-  height: height ?? 0,
-  thumbhash: thumbhash ?? '',
-});
-
+// A deck calls these two for up to 140 items. Spreading their common fields would double their cost.
 export function toPhoto(ctx: Context, row: CardMediaRow, viewerId: string): Photo {
   const link = linksTo(ctx, row.id, viewerId);
   return {
-    ...toImageFields(row),
+    id: row.id,
+    width: row.width ?? 0,
+    height: row.height ?? 0,
+    thumbhash: row.thumbhash ?? '',
     url: link('large.webp'),
     smallUrl: link('small.webp'),
     focus: { x: row.focusX, y: row.focusY },
@@ -38,7 +35,10 @@ export function toPhoto(ctx: Context, row: CardMediaRow, viewerId: string): Phot
 export function toIntro(ctx: Context, row: CardMediaRow, viewerId: string): Intro {
   const link = linksTo(ctx, row.id, viewerId);
   return {
-    ...toImageFields(row),
+    id: row.id,
+    width: row.width ?? 0,
+    height: row.height ?? 0,
+    thumbhash: row.thumbhash ?? '',
     url: link('intro.mp4'),
     posterUrl: link('poster.webp'),
     durationSec: row.durationSec ?? 0,

@@ -1,24 +1,28 @@
 import type { Card, Me } from '@second-take/contract';
-import { sql } from 'kysely';
+import { type Expression, sql } from 'kysely';
 import type { Context } from '../../platform/context';
-import { CARD_MEDIA_COLUMNS, toIntro, toMedia, toPhoto } from './present';
+import { type CardMediaRow, toIntro, toMedia, toPhoto } from './present';
 import { mediaOf } from './rows';
 
-/** Returns a look-up of each member's published media. The caller decides whether the viewer may see them. */
-export async function loadPublishedMedia(ctx: Context, viewerId: string, userIds: string[]) {
-  const rows = await ctx.db
-    .selectFrom('publishedMedia')
-    .select(['userId', 'kind', ...CARD_MEDIA_COLUMNS])
-    .where(sql<boolean>`user_id = any(${userIds})`)
-    .orderBy('position')
-    .execute();
-  return (userId: string): Pick<Card, 'photos' | 'video'> => {
-    const theirs = rows.filter((row) => row.userId === userId);
-    const intro = theirs.findLast((row) => row.kind === 'video');
-    return {
-      photos: theirs.filter((row) => row.kind === 'photo').map((row) => toPhoto(ctx, row, viewerId)),
-      video: intro ? toIntro(ctx, intro, viewerId) : null,
-    };
+/** A subquery for a member's published media, in order, as a JSON array of `CardMediaRow`. */
+export const selectCardMedia = (userId: Expression<string>) => sql<CardMediaRow[]>`(
+  select coalesce(json_agg(item), '[]') from (
+    select id, kind, width, height, thumbhash, focus_x as "focusX", focus_y as "focusY",
+      duration_sec as "durationSec", prompt, caption
+    from published_media where user_id = ${userId} order by position
+  ) item
+)`;
+
+/** The caller decides whether the viewer may see `rows`. */
+export function toCardMedia(
+  ctx: Context,
+  rows: CardMediaRow[],
+  viewerId: string,
+): Pick<Card, 'photos' | 'video'> {
+  const intro = rows.findLast((row) => row.kind === 'video');
+  return {
+    photos: rows.filter((row) => row.kind === 'photo').map((row) => toPhoto(ctx, row, viewerId)),
+    video: intro ? toIntro(ctx, intro, viewerId) : null,
   };
 }
 
