@@ -14,12 +14,15 @@ interface Mail {
 export async function startMailbox(onMail?: (mail: Mail) => void) {
   const received: Mail[] = [];
   let down = false;
+  const getOutageError = () => (down ? new Error('Down for maintenance') : null);
   const smtp = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
-    onConnect: (_session, done) => done(down ? new Error('Down for maintenance') : null),
+    onConnect: (_session, done) => done(getOutageError()),
+    // For a pooled connection that was opened before the outage.
+    onMailFrom: (_address, _session, done) => done(getOutageError()),
     onData(stream, session, done) {
       buffer(stream)
         .then((raw) => PostalMime.parse(raw))

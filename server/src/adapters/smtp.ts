@@ -17,6 +17,12 @@ function rethrowWithoutReply(
 export function smtpMailer(url: string, from: string): Mailer {
   const transport = createTransport({
     url,
+    // Reusing a connection skips the greeting, TLS and login, which take longer than the mail itself.
+    pool: true,
+    // With a limit or with retries, mails would queue behind a silent server for longer than the timeout.
+    maxConnections: Infinity,
+    maxRequeues: 0,
+    idleTimeout: TIMEOUT_MS - 1000,
     connectionTimeout: TIMEOUT_MS,
     greetingTimeout: TIMEOUT_MS,
     socketTimeout: TIMEOUT_MS,
