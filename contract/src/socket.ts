@@ -46,6 +46,8 @@ export const ServerEvent = z.discriminatedUnion('type', [
   event('typing', { conversationId: Id }),
   event('match.new', { match: Match }),
   event('match.ended', { matchId: Id }),
+  // Refetch the matches: undoing a suspension has restored some.
+  event('matches.restored', {}),
   event('view.new', {}),
   event('date.changed', { dateId: Id, matchId: Id }),
   event('rating.mutual', { dateId: Id, matchId: Id }),

@@ -14,9 +14,8 @@ export const registerDatesListeners: RegisterListeners = (startListening) => {
     },
   });
 
-  // `match.new` is also sent when undoing a suspension restores a match.
   startListening({
-    matcher: isServerEvent('match.ended', 'match.new'),
+    matcher: isServerEvent('match.ended', 'matches.restored'),
     effect(_, { dispatch }) {
       dispatch(api.util.invalidateTags(['Dates', 'PastMatches']));
     },

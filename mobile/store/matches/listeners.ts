@@ -17,7 +17,7 @@ import { selectListedMatches } from './selectors';
 
 const registerListUpdates: RegisterListeners = (startListening) => {
   startListening({
-    matcher: isAnyOf(reconnected, isServerEvent('match.new')),
+    matcher: isAnyOf(reconnected, isServerEvent('match.new', 'matches.restored')),
     effect: (_, { dispatch }) => void dispatch(refetchMatchLists()),
   });
   startListening({

@@ -84,7 +84,8 @@ test('undoing a suspension brings back the chats that nothing else has ended', a
   await leaver.api.deleteAccount();
   await undo();
 
-  expect((await his.next('match.new')).match).toMatchObject({ unreadCount: 1, lastMessage: { body: 'hi' } });
+  await his.next('matches.restored');
+  expect(await matchesOf(ben)).toMatchObject([{ unreadCount: 1, lastMessage: { body: 'hi' } }]);
   expect(await matchesOf(ana)).toMatchObject([{ conversationId }]);
   expect(await pastOf(ben)).toEqual([]);
 });

@@ -7,6 +7,7 @@ export const NOTICE_BODY = 'Sent you a message.';
 
 // The subqueries around the parameters hide the batch size from the planner, so it plans once per connection.
 // The lock on the match numbers the message, and orders it after an unmatch or a block in progress.
+// The accounts are checked too, because the match's status can lag behind a suspension or a deletion.
 // The notice is written here so that it exists exactly if the message does. An unseen one is renewed hourly,
 // which makes a later message count as new activity for the opt-in e-mail.
 const INSERT_MESSAGES: BatchStatement = {
@@ -20,6 +21,7 @@ const INSERT_MESSAGES: BatchStatement = {
       cross join lateral (
         select id from matches
         where conversation_id = input.conversation_id and input.sender_id in (user_a, user_b) and status = 'active'
+          and (select bool_and(status in ('active', 'paused')) from users where users.id in (user_a, user_b))
           and not exists (select from messages where sender_id = input.sender_id and temp_id = input.temp_id)
         ${lockClause}
       ) as locked

@@ -51,7 +51,7 @@ export async function remindToRate(ctx: Context): Promise<void> {
         .returning('id')
         .executeTakeFirst();
       if (!claimed) return;
-      const sides = await dateSides(tx).where('date.id', '=', id).where(notCalledOff).execute();
+      const sides = await dateSides(tx).where('date.id', '=', id).where(notCalledOff(tx)).execute();
       for (const side of sides) if (!side.myAnswer) await notifyAboutDate(tx, side, 'rating_reminder');
     });
   }

@@ -1,13 +1,18 @@
 import { type DateEvent, type endpoints, type InputOf, LIMITS, type ReplyOf } from '@second-take/contract';
 import { type InferResult, sql } from 'kysely';
+import type { MatchSide } from '../../db/tables/matches-and-chat';
 import { type Context, inTransaction } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import { readCursor, toPage } from '../../platform/paging';
 import { DAY, later } from '../../platform/time';
 import { firstName, nameOf, pastMatchHorizon } from '../matches';
-import { inTouch, lockPair } from '../visibility';
+import { hasEnabledAccount, inTouch, lockPair } from '../visibility';
 
 const PAGE_SIZE = 50;
+
+/** The stored status can lag behind the other member's suspension or deletion. */
+const matchStatus = sql<MatchSide['status']>`
+  case when ${hasEnabledAccount(sql.ref('date.other_id'))} then matches.status else 'suspended' end`;
 
 /** Each date as each of its two members sees it. No row ever holds the other person's answer. */
 export const dateSides = (ctx: Context) =>
@@ -19,7 +24,7 @@ export const dateSides = (ctx: Context) =>
     )
     .selectAll('date')
     .select((eb) => [
-      'matches.status',
+      matchStatus.as('status'),
       'own.answer as myAnswer',
       'own.createdAt as answeredAt',
       nameOf(eb.ref('date.otherId')).as('name'),
@@ -30,7 +35,9 @@ export const dateSides = (ctx: Context) =>
 export type DateSide = InferResult<ReturnType<typeof dateSides>>[number];
 
 /** Ending a match calls off the dates that were still ahead. */
-export const notCalledOff = sql<boolean>`coalesce(date.scheduled_at <= matches.ended_at, true)`;
+export const notCalledOff = ({ clock }: Context) => sql<boolean>`(
+  ${matchStatus} = 'active' or date.scheduled_at <= coalesce(matches.ended_at, ${clock.now()})
+)`;
 
 export function toDateEvent({ clock }: Context, side: DateSide): DateEvent {
   const { id, matchId, otherId, name, status, myAnswer, answeredAt, mutual } = side;
@@ -85,7 +92,7 @@ export async function listDates(
   { cursor, matchId }: InputOf<typeof endpoints.listDates>['query'],
 ): Promise<ReplyOf<typeof endpoints.listDates>> {
   const from = readCursor(cursor);
-  let listed = dateSides(ctx).where('date.userId', '=', userId).where(notCalledOff);
+  let listed = dateSides(ctx).where('date.userId', '=', userId).where(notCalledOff(ctx));
   if (matchId) listed = listed.where('date.matchId', '=', matchId);
   if (from) listed = listed.where(sql<boolean>`(date.scheduled_at, date.id) < (${from.at}, ${from.id})`);
   const sides = await listed

@@ -5,6 +5,7 @@ import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import { readCursor, toPage } from '../../platform/paging';
 import { loadCards } from '../profiles';
+import { hasEnabledAccount } from '../visibility';
 import { toMessage } from './present-message';
 
 const PAGE_SIZE = 30;
@@ -12,8 +13,13 @@ const PAGE_SIZE = 30;
 /** The same answer however the match ended, and if it never was the caller's. */
 export const matchGone = () => new Refusal('not_found', 'This chat isn’t available any more.');
 
+/** The stored status can lag behind a suspension or a deletion (see `reconcileMatches`), so this checks the account too. */
 export const activeMatchesOf = ({ db }: Context, userId: string) =>
-  db.selectFrom('matchSides').where('userId', '=', userId).where('status', '=', 'active');
+  db
+    .selectFrom('matchSides')
+    .where('userId', '=', userId)
+    .where('status', '=', 'active')
+    .where(hasEnabledAccount(sql.ref('other_id')));
 
 async function loadLastMessages({ db }: Context, sides: MatchSide[]): Promise<MessageRow[]> {
   const chatting = sides.filter(({ lastSeq }) => lastSeq > 0);

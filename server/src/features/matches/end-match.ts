@@ -1,15 +1,15 @@
 import { type Expression, sql } from 'kysely';
 import { type Context, inTransaction } from '../../platform/context';
-import { forgetNoticesAbout, forgetNoticesBetween } from '../notices';
+import { forgetNoticesBetween } from '../notices';
 import { lockPair } from '../visibility';
 import { matchGone } from './active-matches';
-import { involves, lockMatchesOf, toPair } from './members';
+import { toPair } from './members';
 
 /**
  * Every ending goes through here, so that the other person cannot tell them apart. A suspended match has
  * already ended as far as they know, so ending it for good changes nothing that they can see.
  */
-async function endMatches(
+export async function endMatches(
   { db, clock, signal }: Context,
   which: Expression<boolean>,
   status: 'unmatched' | 'blocked' | 'suspended',
@@ -52,15 +52,4 @@ export async function endMatchForBlock(tx: Context, oneId: string, otherId: stri
   const { userA, userB } = toPair(oneId, otherId);
   await endMatches(tx, sql`user_a = ${userA} and user_b = ${userB}`, 'blocked');
   await forgetNoticesBetween(tx, [oneId, otherId], { keepRatings: false });
-}
-
-export async function endAllMatches(tx: Context, userId: string): Promise<void> {
-  await lockMatchesOf(tx, userId);
-  await endMatches(tx, involves(userId), 'unmatched');
-  await forgetNoticesAbout(tx, userId);
-}
-
-export async function suspendMatches(tx: Context, userId: string): Promise<void> {
-  await lockMatchesOf(tx, userId);
-  await endMatches(tx, involves(userId), 'suspended');
 }

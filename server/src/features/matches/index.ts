@@ -3,13 +3,13 @@ import type { Feature } from '../../platform/feature';
 import { listMatches, requireMatch } from './active-matches';
 import { unmatch } from './end-match';
 import { listPastMatches } from './past-matches';
-import { announceRestoredMatches, RESTORED_MATCHES_QUEUE } from './restore-matches';
+import { RECONCILE_QUEUE, runReconcileJob } from './reconcile-matches';
 
 export { activeMatchesOf, findMatchWith, matchGone } from './active-matches';
-export { endAllMatches, endMatchForBlock, suspendMatches } from './end-match';
+export { endMatchForBlock } from './end-match';
 export { firstName, nameOf, pastMatchHorizon } from './past-matches';
 export { toMessage } from './present-message';
-export { restoreMatches } from './restore-matches';
+export { reconcileMatches } from './reconcile-matches';
 export { createMatch } from './start-match';
 
 export const matches: Feature = {
@@ -19,5 +19,5 @@ export const matches: Feature = {
     route(endpoints.getMatch, ({ caller, params }) => requireMatch(ctx, caller.id, params.id));
     route(endpoints.unmatch, ({ caller, params }) => unmatch(ctx, caller.id, params.id));
   },
-  workers: [{ queue: RESTORED_MATCHES_QUEUE, handle: announceRestoredMatches }],
+  workers: [{ queue: RECONCILE_QUEUE, handle: runReconcileJob }],
 };

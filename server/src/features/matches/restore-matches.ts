@@ -1,45 +1,27 @@
-import type PgBoss from 'pg-boss';
-import { z } from 'zod';
+import { distinct } from '@second-take/contract';
+import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
-import type { Queue } from '../../platform/jobs';
 import { involves } from './members';
-import { announceMatch, bothInTouch } from './start-match';
+import { bothInTouch } from './start-match';
 
-export const RESTORED_MATCHES_QUEUE: Queue = {
-  name: 'announce-restored-matches',
-  concurrency: 1,
-  expireInSeconds: 45,
-  retryLimit: 3,
-  retryDelay: 5,
-};
-
-const RestoredMatchesPayload = z.object({ userId: z.string(), recipientIds: z.array(z.string()) });
-
-/** Reactivates the suspended matches of `userId`. Call it after lifting the suspension, in the same transaction. */
-export async function restoreMatches(tx: Context, userId: string): Promise<void> {
+/** Reactivates the suspended matches of `userId`, except those whose other member is suspended too. */
+export async function restoreMatches({ db, signal }: Context, userId: string): Promise<void> {
+  const isSuspendedMatch = sql<boolean>`${involves(userId)} and status = 'suspended'`;
   // Locking first lets the later of two parallel undos see that the other member is back too.
-  await tx.db
+  await db
     .selectFrom('matches')
     .select('id')
-    .where(involves(userId))
+    .where(isSuspendedMatch)
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
-  const restored = await tx.db
+  const restored = await db
     .updateTable('matches')
     .set({ status: 'active', endedAt: null })
-    .where(involves(userId))
-    .where('status', '=', 'suspended')
+    .where(isSuspendedMatch)
     .where((eb) => bothInTouch(eb.ref('userA'), eb.ref('userB')))
     .returning(['userA', 'userB'])
     .execute();
-  const recipientIds = restored.map(({ userA, userB }) => (userA === userId ? userB : userA));
-  // Each event needs several queries, too many to run while this transaction locks every match.
-  if (recipientIds.length > 0) await tx.jobs.enqueue(tx, RESTORED_MATCHES_QUEUE, { userId, recipientIds });
-}
-
-/** Sends `match.new` to each recipient whose match with `userId` is still active. */
-export async function announceRestoredMatches(ctx: Context, job: PgBoss.Job): Promise<void> {
-  const { userId, recipientIds } = RestoredMatchesPayload.parse(job.data);
-  for (const recipientId of recipientIds) await announceMatch(ctx, recipientId, userId);
+  const recipientIds = distinct(restored.flatMap(({ userA, userB }) => [userA, userB]));
+  signal({ type: 'event', to: recipientIds, event: { type: 'matches.restored' } });
 }

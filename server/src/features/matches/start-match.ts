@@ -9,7 +9,7 @@ import { lockMatchesOf, toPair } from './members';
 export const bothInTouch: typeof inTouch = (one, other) =>
   sql`(${inTouch(one, other)} and ${inTouch(other, one)})`;
 
-export async function announceMatch(tx: Context, userId: string, otherId: string): Promise<Match | null> {
+async function announceMatch(tx: Context, userId: string, otherId: string): Promise<Match | null> {
   const match = await findMatchWith(tx, userId, otherId);
   if (match) tx.signal({ type: 'event', to: [userId], event: { type: 'match.new', match } });
   return match;

@@ -1,6 +1,6 @@
 import type { ReportReason } from '@second-take/contract';
 import type { Context } from '../../platform/context';
-import { restoreMatches, suspendMatches } from '../matches';
+import { reconcileMatches } from '../matches';
 import { setMediaHidden } from '../media';
 import { tellMember } from '../safety';
 
@@ -19,7 +19,7 @@ export async function setSuspension(tx: Context, userId: string, reason: ReportR
     .returning('id')
     .executeTakeFirst();
   if (!account) return;
-  await (reason ? suspendMatches : restoreMatches)(tx, userId);
+  await reconcileMatches(tx, userId);
   tx.signal({ type: 'disconnect', userId });
 }
 

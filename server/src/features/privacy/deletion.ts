@@ -1,7 +1,7 @@
 import { type Context, inTransaction } from '../../platform/context';
 import { DAY, earlier, HOUR } from '../../platform/time';
 import { endSignIns, lockAddress } from '../accounts';
-import { endAllMatches } from '../matches';
+import { reconcileMatches } from '../matches';
 import { removeAllMedia } from '../media';
 import { noteDeparture } from '../safety';
 import { lockProfile } from '../visibility';
@@ -37,7 +37,7 @@ export function deleteAccount(ctx: Context, userId: string): Promise<void> {
     await db.deleteFrom('subscriptions').where('userId', '=', userId).execute();
     await noteDeparture(tx, userId, email, account.suspensionReason !== null);
     await endSignIns(tx, userId);
-    await endAllMatches(tx, userId);
+    await reconcileMatches(tx, userId);
     await removeAllMedia(tx, userId);
   });
 }

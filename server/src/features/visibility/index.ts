@@ -1,2 +1,2 @@
 export { lockPair, lockProfile } from './locks';
-export { inTouch, notAvailable, requireVisible, visibleTo } from './rule';
+export { hasEnabledAccount, inTouch, notAvailable, requireVisible, visibleTo } from './rule';

@@ -5,13 +5,16 @@ import { Refusal } from '../../platform/errors';
 /** An id, or a column that holds one. */
 type Member = string | Expression<string | null>;
 
-/**
- * The other is neither suspended nor deleted, and neither of the two has blocked the other.
- * `offset 0` keeps each subquery an index look-up per row. Without it the planner may hash the whole table,
- * or merge the subqueries into a join that takes longer to plan than to run.
- */
+// `offset 0` keeps each subquery below an index look-up per row. Without it the planner may hash the whole
+// table, or merge the subqueries into a join that takes longer to plan than to run.
+
+/** The account is neither suspended nor deleted. */
+export const hasEnabledAccount = (member: Member) => sql<boolean>`
+  exists (select from users seen where seen.id = ${member} and seen.status in ('active', 'paused') offset 0)`;
+
+/** The other's account is enabled, and neither of the two has blocked the other. */
 export const inTouch = (viewer: Member, other: Member) => sql<boolean>`(
-  exists (select from users seen where seen.id = ${other} and seen.status in ('active', 'paused') offset 0)
+  ${hasEnabledAccount(other)}
   and not exists (select from blocks mine where mine.blocker_id = ${viewer} and mine.blocked_id = ${other} offset 0)
   and not exists (select from blocks theirs where theirs.blocked_id = ${viewer} and theirs.blocker_id = ${other} offset 0)
 )`;

@@ -1,0 +1,61 @@
+import type PgBoss from 'pg-boss';
+import { z } from 'zod';
+import { type Context, inTransaction } from '../../platform/context';
+import type { Queue } from '../../platform/jobs';
+import { forgetNoticesAbout } from '../notices';
+import { lockProfile } from '../visibility';
+import { endMatches } from './end-match';
+import { involves, lockMatchesOf } from './members';
+import { restoreMatches } from './restore-matches';
+
+/** Updating a match takes about 0.1 ms. A request updates at most this many, and leaves more to a job. */
+export const MAX_INLINE_MATCHES = 25;
+
+export const RECONCILE_QUEUE: Queue = {
+  name: 'reconcile-matches',
+  concurrency: 1,
+  expireInSeconds: 45,
+  retryLimit: 15,
+  retryDelay: 1,
+  retryBackoff: true,
+};
+
+const ReconcilePayload = z.object({ userId: z.string() });
+
+/** Reads the status under the profile's lock, so that repeated and late jobs all reach the same result. */
+async function applyAccountStatus(tx: Context, userId: string): Promise<void> {
+  const account = await tx.db
+    .selectFrom('users')
+    .select('status')
+    .where('id', '=', userId)
+    .executeTakeFirst();
+  if (account?.status !== 'suspended' && account?.status !== 'deleted') return restoreMatches(tx, userId);
+  await lockMatchesOf(tx, userId);
+  await endMatches(tx, involves(userId), account.status === 'deleted' ? 'unmatched' : 'suspended');
+  if (account.status === 'deleted') await forgetNoticesAbout(tx, userId);
+}
+
+/**
+ * Ends, suspends or restores the matches of `userId` after a change of the account's status. The caller holds
+ * the profile's lock. Until a job has run, a disabled account's matches can still be stored as active, so
+ * readers check the account as well.
+ */
+export async function reconcileMatches(tx: Context, userId: string): Promise<void> {
+  const openMatches = await tx.db
+    .selectFrom('matchSides')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('status', 'in', ['active', 'suspended'])
+    .limit(MAX_INLINE_MATCHES + 1)
+    .execute();
+  if (openMatches.length > MAX_INLINE_MATCHES) await tx.jobs.enqueue(tx, RECONCILE_QUEUE, { userId });
+  else await applyAccountStatus(tx, userId);
+}
+
+export function runReconcileJob(ctx: Context, job: PgBoss.Job): Promise<void> {
+  const { userId } = ReconcilePayload.parse(job.data);
+  return inTransaction(ctx, async (tx) => {
+    await lockProfile(tx, userId);
+    await applyAccountStatus(tx, userId);
+  });
+}
