@@ -100,12 +100,4 @@ export const accountEndpoints = {
     body: z.object({ email: Email, code: MailedCode, password: Password }),
     reply: Tokens,
   },
-  deleteAccount: { method: 'DELETE', path: '/account', access: 'account', summary: 'Delete my account' },
-  exportAccount: {
-    method: 'GET',
-    path: '/account/export',
-    access: 'member',
-    summary: 'Download my own data',
-    reply: z.record(z.string(), z.unknown()),
-  },
 } as const satisfies Endpoints;

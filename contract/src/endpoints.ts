@@ -8,6 +8,7 @@ import { meEndpoints } from './me';
 import { mediaEndpoints } from './media';
 import { moderationEndpoints } from './moderation';
 import { noticeEndpoints } from './notices';
+import { privacyEndpoints } from './privacy';
 import { profileEndpoints } from './profiles';
 import { safetyEndpoints } from './safety';
 import { serviceEndpoints } from './service';
@@ -18,6 +19,7 @@ import { viewEndpoints } from './views';
 export const endpoints = {
   ...serviceEndpoints,
   ...accountEndpoints,
+  ...privacyEndpoints,
   ...meEndpoints,
   ...geoEndpoints,
   ...profileEndpoints,

@@ -15,6 +15,7 @@ export * from './me';
 export * from './media';
 export * from './moderation';
 export * from './notices';
+export * from './privacy';
 export * from './profiles';
 export * from './safety';
 export * from './service';

@@ -1,4 +1,4 @@
-import { endpoints, type InputOf, type Tokens } from '@second-take/contract';
+import { collectExport, endpoints, type InputOf, type Tokens } from '@second-take/contract';
 import type { ApiClient } from '@/services/api/client';
 import { signedOut } from '@/store/events';
 import { refetchMe } from '@/store/me/thunks';
@@ -94,7 +94,9 @@ export const deleteAccount =
 export const exportAccount =
   (): AppThunk =>
   async (_dispatch, _getState, { client, services }) => {
-    const accountData = await client.callEndpoint(endpoints.exportAccount);
+    const accountData = await collectExport((cursor) =>
+      client.callEndpoint(endpoints.exportAccount, { query: { cursor } }),
+    );
     await services.sharing.shareFile({
       fileName: `second-take-${toWallClock(new Date(), 'date')}.json`,
       mimeType: 'application/json',

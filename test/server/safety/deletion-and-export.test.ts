@@ -203,7 +203,7 @@ describe('a new account with the address of a deleted one', () => {
 describe('the data export', () => {
   test('contains what the member entered', async () => {
     const { ana, ben, marker } = await addActiveMember();
-    expect(await ana.api.exportAccount()).toMatchObject({
+    expect(await ana.api.exportAccount({ query: {} })).toMatchObject({
       account: { email: ana.email, dob: ana.dob, profile: { bio: marker } },
       swipes: [{ toUserId: ben.id, action: 'like' }],
       messagesSent: [{ body: marker }],
@@ -214,13 +214,13 @@ describe('the data export', () => {
   test('omits the place of a date with a member who has deleted their account', async () => {
     const { ana, ben } = await addActiveMember();
     await ana.api.deleteAccount();
-    expect((await ben.api.exportAccount()).ratingsGiven).toMatchObject([{ placeLabel: null }]);
+    expect((await ben.api.exportAccount({ query: {} })).ratingsGiven).toMatchObject([{ placeLabel: null }]);
   });
 
   test('contains no private data of other members', async () => {
     const { ana, ben, benMarker } = await addActiveMember();
     await fileReport(ben, ana, 'harassment', benMarker);
-    const json = JSON.stringify(await ana.api.exportAccount());
+    const json = JSON.stringify(await ana.api.exportAccount({ query: {} }));
     expect([ben.email, benMarker, 'maybe', 'harassment'].filter((value) => json.includes(value))).toEqual([]);
   });
 });

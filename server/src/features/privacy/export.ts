@@ -1,67 +1,43 @@
+import { EXPORT_LIST_NAMES, type ExportLists, type ExportPage } from '@second-take/contract';
+import { sql } from 'kysely';
 import type { Caller } from '../../platform/access';
 import type { Context } from '../../platform/context';
-import { nameOf } from '../matches';
+import { type CursorKey, formatCursor, parseCursor } from '../../platform/paging';
 import { describeMe } from '../me';
+import { EXPORT_QUERIES, type ExportRow } from './export-queries';
 
-/** Only what the member wrote or chose. Nothing here says what anyone else did, or why a match ended. */
-export async function exportAccount(ctx: Context, caller: Caller) {
-  const { db } = ctx;
-  const { id } = caller;
-  const openMatches = db
-    .selectFrom('matches')
-    .where('matches.status', '=', 'active')
-    .where((eb) => eb.or({ userA: id, userB: id }));
+/** Rows of all lists together. One reply with a long history would block the process, and every socket on it. */
+export const EXPORT_PAGE_SIZE = 1000;
 
-  const [account, swipes, matches, messagesSent, datesLogged, ratingsGiven, blocks, reportsFiled, devices] =
-    await Promise.all([
-      describeMe(ctx, caller),
-      db
-        .selectFrom('swipes')
-        .select(['toUserId', 'action', 'createdAt'])
-        .where('fromUserId', '=', id)
-        .orderBy('createdAt')
-        .execute(),
-      openMatches.select(['id', 'conversationId', 'createdAt']).orderBy('createdAt').execute(),
-      openMatches
-        .innerJoin('messages', 'messages.conversationId', 'matches.conversationId')
-        .select(['messages.conversationId', 'messages.body', 'messages.sentAt'])
-        .where('senderId', '=', id)
-        .orderBy('messages.sentAt')
-        .execute(),
-      db.selectFrom('dateEvents').select(['id', 'createdAt']).where('createdBy', '=', id).execute(),
-      db
-        .selectFrom('dateRatings')
-        .innerJoin('dateEvents', 'dateEvents.id', 'dateEventId')
-        .select(['dateEventId', 'scheduledAt', 'answer'])
-        // As in `GET /dates`: the place may have been written by a member who has since deleted their account.
-        .select((eb) =>
-          eb
-            .case()
-            .when(nameOf(eb.ref('rateeId')), 'is not', null)
-            .then(eb.ref('placeLabel'))
-            .end()
-            .as('placeLabel'),
-        )
-        .where('raterId', '=', id)
-        .execute(),
-      db
-        .selectFrom('blocks')
-        .select(['blockedName as displayName', 'createdAt'])
-        .where('blockerId', '=', id)
-        .execute(),
-      db.selectFrom('reports').select(['reason', 'note', 'createdAt']).where('reporterId', '=', id).execute(),
-      db.selectFrom('deviceTokens').select(['platform', 'updatedAt']).where('userId', '=', id).execute(),
-    ]);
-  return {
-    exportedAt: ctx.clock.now(),
-    account,
-    swipes,
-    matches,
-    messagesSent,
-    datesLogged,
-    ratingsGiven,
-    blocks,
-    reportsFiled,
-    devices,
-  };
+/** A key's `rank` is the index of its list. */
+const getListStart = (rank: number): CursorKey => ({
+  rank,
+  id: '00000000-0000-0000-0000-000000000000',
+  number: 0,
+});
+
+export async function loadExportPage(
+  ctx: Context,
+  caller: Caller,
+  cursor: string | undefined,
+): Promise<ExportPage> {
+  const start = cursor === undefined ? getListStart(0) : parseCursor(cursor);
+  const lists = {} as ExportLists;
+  let remainingCount = EXPORT_PAGE_SIZE;
+  let nextCursor: string | null = null;
+
+  for (const [rank, name] of EXPORT_LIST_NAMES.entries()) {
+    lists[name] = [];
+    if (rank < start.rank || remainingCount === 0) continue;
+    const query = EXPORT_QUERIES[name](caller.id, rank === start.rank ? start : getListStart(rank));
+    const { rows } = await sql<ExportRow>`${query} limit ${remainingCount}`.execute(ctx.db);
+    for (const { keyId, keyNumber = 0, ...columns } of rows) {
+      lists[name].push(columns);
+      remainingCount--;
+      if (remainingCount === 0) nextCursor = formatCursor({ rank, id: keyId, number: keyNumber });
+    }
+  }
+
+  const account = cursor === undefined ? await describeMe(ctx, caller) : undefined;
+  return { exportedAt: ctx.clock.now().toISOString(), account, ...lists, nextCursor };
 }

@@ -3,7 +3,7 @@ import type { Feature } from '../../platform/feature';
 import type { RateLimit } from '../../platform/rate-limits';
 import { forgetClearedAddresses } from '../safety';
 import { deleteAccount, purgeDeletedAccounts } from './deletion';
-import { exportAccount } from './export';
+import { loadExportPage } from './export';
 
 const EXPORTS: RateLimit = {
   name: 'exports',
@@ -16,9 +16,9 @@ const EXPORTS: RateLimit = {
 export const privacy: Feature = {
   routes({ ctx, route }) {
     route(endpoints.deleteAccount, ({ caller }) => deleteAccount(ctx, caller.id));
-    route(endpoints.exportAccount, async ({ caller }) => {
-      await ctx.limits.spend(EXPORTS, caller.id);
-      return exportAccount(ctx, caller);
+    route(endpoints.exportAccount, async ({ caller, query: { cursor } }) => {
+      if (cursor === undefined) await ctx.limits.spend(EXPORTS, caller.id);
+      return loadExportPage(ctx, caller, cursor);
     });
   },
   chores: [purgeDeletedAccounts, forgetClearedAddresses],

@@ -8,7 +8,7 @@ import { requireSubject } from './subject';
 const PAGE_SIZE = 50;
 
 /** The id under which the blocker knows the blocked member. */
-const listedId = sql<string>`coalesce(original_blocked_id, blocked_id)`;
+export const LISTED_BLOCKED_ID = sql<string>`coalesce(original_blocked_id, blocked_id)`;
 
 async function hasSwiped({ db }: Context, fromUserId: string, toUserId: string): Promise<boolean> {
   const swipe = await db
@@ -58,11 +58,13 @@ export async function listBlocks({ db }: Context, blockerId: string, cursor: str
   const after = readCursor(cursor);
   const rows = await db
     .selectFrom('blocks')
-    .select([listedId.as('userId'), 'blockedName as displayName', 'createdAt'])
+    .select([LISTED_BLOCKED_ID.as('userId'), 'blockedName as displayName', 'createdAt'])
     .where('blockerId', '=', blockerId)
-    .where(after ? sql<boolean>`(created_at, ${listedId}) < (${after.at}, ${after.id})` : sql.lit(true))
+    .where(
+      after ? sql<boolean>`(created_at, ${LISTED_BLOCKED_ID}) < (${after.at}, ${after.id})` : sql.lit(true),
+    )
     .orderBy('createdAt', 'desc')
-    .orderBy(listedId, 'desc')
+    .orderBy(LISTED_BLOCKED_ID, 'desc')
     .limit(PAGE_SIZE + 1)
     .execute();
   const { items, nextCursor } = toPage(rows, PAGE_SIZE, (row) => ({ at: row.createdAt, id: row.userId }));

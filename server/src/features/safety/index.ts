@@ -4,6 +4,7 @@ import { blockMember, listBlocks, unblockMember } from './blocks';
 import { forgetClosedReports } from './evidence';
 import { fileReport } from './reports';
 
+export { LISTED_BLOCKED_ID } from './blocks';
 export {
   forgetClearedAddresses,
   inheritFromDeparted,
