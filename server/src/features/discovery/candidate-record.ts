@@ -24,18 +24,14 @@ const FIELDS = {
   userId: { byteLength: 16, sql: 'uuid_send(user_id)' },
 };
 
-function computeLayout() {
-  const offsets = {} as Record<keyof typeof FIELDS, number>;
-  let recordSize = 0;
-  for (const [name, { byteLength }] of Object.entries(FIELDS)) {
-    offsets[name as keyof typeof FIELDS] = recordSize;
-    recordSize += byteLength;
-  }
-  return { offsets, recordSize };
-}
+const sumByteLengths = (fields: { byteLength: number }[]) =>
+  fields.reduce((total, { byteLength }) => total + byteLength, 0);
 
-const { offsets: OFFSETS, recordSize: RECORD_SIZE } = computeLayout();
-export { RECORD_SIZE };
+export const RECORD_SIZE = sumByteLengths(Object.values(FIELDS));
+
+const OFFSETS = Object.fromEntries(
+  Object.keys(FIELDS).map((name, index) => [name, sumByteLengths(Object.values(FIELDS).slice(0, index))]),
+) as Record<keyof typeof FIELDS, number>;
 
 /** SQL for the record of a row of `candidates`. */
 export const RECORD_SQL = Object.values(FIELDS)
