@@ -3,7 +3,7 @@ import { getCueIndex, splitIntoCues } from '@/utils/captions';
 import { formatLikesReset } from '@/utils/likes';
 import { suggestOpeners } from '@/utils/openers';
 import { widenAgeRange, widenDistance } from '@/utils/preferences';
-import { hasBufferHeadroom } from '@/utils/preloading';
+import { getForwardBufferSec, getNextPreloadLevel, PRELOAD_LEVEL } from '@/utils/preloading';
 import { getSwipeAction } from '@/utils/swipeGesture';
 import { buildCard, buildMe } from './support/builders';
 
@@ -20,14 +20,22 @@ test.each([
 });
 
 test.each([
-  [5, 6, false],
-  [5, 7, true],
-  [19, 19.9, true],
-  [0, -1, false],
+  ['nothing', 5, 6.4, 'nothing'],
+  ['nothing', 5, 7, 'nextIntro'],
+  ['nothing', 5, 10, 'images'],
+  ['nothing', 19, 19.9, 'images'],
+  ['nothing', 0, -1, 'nothing'],
+  ['nextIntro', 5, 6.4, 'nextIntro'],
+  ['nextIntro', 5, 6, 'nothing'],
+  ['images', 5, 7, 'images'],
+  ['images', 5, 6, 'nothing'],
 ])(
-  'at %d s of 20 s, buffered to %d s, preloading is allowed: %s',
-  (currentTime, bufferedPosition, expected) => {
-    expect(hasBufferHeadroom({ currentTime, bufferedPosition }, 20)).toBe(expected);
+  'preloading %s at %d s of 20 s, buffered to %d s, changes to %s',
+  (currentLevel, currentTime, bufferedPosition, expectedLevel) => {
+    const forwardBufferSec = getForwardBufferSec({ currentTime, bufferedPosition }, 20);
+    expect(getNextPreloadLevel(PRELOAD_LEVEL[currentLevel], forwardBufferSec)).toBe(
+      PRELOAD_LEVEL[expectedLevel],
+    );
   },
 );
 

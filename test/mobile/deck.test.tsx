@@ -15,11 +15,17 @@ import { renderScreen } from './support/renderScreen';
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), impactAsync: jest.fn() }));
 
 const getIntroUrl = (name) => `http://server.invalid/${name}.mp4`;
+const getPosterUrl = (name) => `http://server.invalid/${name}.webp`;
 const buildNamedCard = (displayName, index) =>
   buildCard({
     userId: buildId(10 + index),
     displayName,
-    video: { ...buildCard().video, url: getIntroUrl(displayName), caption: `Hello from ${displayName}` },
+    video: {
+      ...buildCard().video,
+      url: getIntroUrl(displayName),
+      posterUrl: getPosterUrl(displayName),
+      caption: `Hello from ${displayName}`,
+    },
   });
 
 const getButton = (name) => screen.getByRole('button', { name });
@@ -27,6 +33,8 @@ const findTopCard = (name) => screen.findByRole('button', { name: new RegExp(`^$
 const getPlayer = (name) => [...activePlayers].find(({ source }) => source?.uri === getIntroUrl(name));
 const getPlayingUrls = () =>
   [...activePlayers].filter(({ playing }) => playing).map(({ source }) => source.uri);
+const hasPoster = (name) =>
+  screen.UNSAFE_getAllByType(Image).some(({ props }) => props.source === getPosterUrl(name));
 const reportBuffer = (name, bufferedPosition) =>
   act(() => getPlayer(name).emit('timeUpdate', { currentTime: 1, bufferedPosition }));
 
@@ -60,6 +68,34 @@ describe('playback', () => {
     await renderDeck();
     reportBuffer('Maya', 1.5);
     expect(getPlayer('Noor')).toBeUndefined();
+  });
+
+  test('the next card’s player is released when the top card is about to stall', async () => {
+    await renderDeck();
+    reportBuffer('Maya', 3);
+    expect(getPlayer('Noor')).toBeDefined();
+    reportBuffer('Maya', 1.5);
+    expect(getPlayer('Noor')).toBeUndefined();
+  });
+
+  test('the next card’s poster waits for more buffer than its intro', async () => {
+    await renderDeck();
+    reportBuffer('Maya', 3);
+    expect(hasPoster('Noor')).toBe(false);
+    reportBuffer('Maya', 10);
+    expect(hasPoster('Noor')).toBe(true);
+  });
+
+  test('without autoplay, the next card’s poster loads at once', async () => {
+    const { store } = await renderDeck();
+    act(() => void store.dispatch(devicePreferencesChanged({ autoplay: false })));
+    expect(hasPoster('Noor')).toBe(true);
+  });
+
+  test('a preloaded player waits at the end of its first frame', async () => {
+    await renderDeck();
+    reportBuffer('Maya', 10);
+    expect(getPlayer('Noor').currentTime).toBeCloseTo(1 / 30);
   });
 
   test('a swipe starts the preloaded player', async () => {

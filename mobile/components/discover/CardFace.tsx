@@ -25,6 +25,8 @@ export interface CardFaceProps {
   myInterestIds: string[];
   /** `preload` buffers the intro without playing it. `poster` creates no player. */
   videoMode?: 'play' | 'preload' | 'poster';
+  /** Without it, a card that is mounted inactive and then autoplays never downloads its poster. */
+  shouldPreloadPoster?: boolean;
   /** Rendered at the lower right. */
   actions?: ReactNode;
   /** Presses on the video and the name panel are ignored while this returns false. */
@@ -39,6 +41,7 @@ export function CardFace({
   card,
   myInterestIds,
   videoMode = 'play',
+  shouldPreloadPoster = false,
   actions,
   canPress = () => true,
   onOpenProfile,
@@ -48,6 +51,8 @@ export function CardFace({
   const { video } = card;
   const isActive = videoMode === 'play';
   const playback = usePlaybackState(video?.url);
+  const [hasPoster, setHasPoster] = useState(isActive);
+  if (!hasPoster && (shouldPreloadPoster || playback.isPaused)) setHasPoster(true);
   const progress = useSharedValue(0);
   const cues = splitIntoCues(video?.caption ?? '');
   const [cueIndex, setCueIndex] = useState(0);
@@ -65,7 +70,7 @@ export function CardFace({
     <ThemeScope scheme="dark" className="flex-1 justify-end overflow-hidden rounded-card bg-raised">
       {video && (
         <IntroVideo
-          intro={video}
+          intro={hasPoster ? video : { ...video, posterUrl: undefined }}
           fallbackPhoto={card.photos[0]}
           shouldLoad={videoMode !== 'poster'}
           isPlaying={isActive && playback.isPlaying}

@@ -1,9 +1,10 @@
 import type { Card } from '@second-take/contract';
-import { useState } from 'react';
 import { usePhotoPrefetch } from '@/hooks/discover/usePhotoPrefetch';
+import { usePreloadLevel } from '@/hooks/discover/usePreloadLevel';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useMe } from '@/hooks/useMe';
 import type { Swipe } from '@/store/deck/slice';
+import { PRELOAD_LEVEL } from '@/utils/preloading';
 import { SwipeCard } from './SwipeCard';
 
 interface CardStackProps {
@@ -21,10 +22,10 @@ function describeSwipe({ card, action }: Swipe, nextCard: Card | undefined): str
 export function CardStack({ cards, exitingSwipe, cardWidth }: CardStackProps) {
   const [topCard, nextCard] = cards;
   const myInterestIds = useMe().profile.interests;
-  const [bufferedUserId, setBufferedUserId] = useState<string | null>(null);
-  const isTopBuffered = bufferedUserId === topCard?.userId;
-  const sharedProps = { cardWidth, myInterestIds, onBuffered: setBufferedUserId };
-  usePhotoPrefetch(cards, isTopBuffered);
+  const { preloadLevel, reportForwardBuffer } = usePreloadLevel(topCard?.userId);
+  const canPreloadImages = preloadLevel >= PRELOAD_LEVEL.images;
+  const sharedProps = { cardWidth, myInterestIds, onForwardBuffer: reportForwardBuffer };
+  usePhotoPrefetch(cards, canPreloadImages);
   useAnnouncement(exitingSwipe ? describeSwipe(exitingSwipe, topCard) : undefined);
 
   return [
@@ -33,7 +34,8 @@ export function CardStack({ cards, exitingSwipe, cardWidth }: CardStackProps) {
       <SwipeCard
         key={nextCard.userId}
         card={nextCard}
-        videoMode={isTopBuffered ? 'preload' : 'poster'}
+        videoMode={preloadLevel >= PRELOAD_LEVEL.nextIntro ? 'preload' : 'poster'}
+        shouldPreloadPoster={canPreloadImages}
         {...sharedProps}
       />
     ),

@@ -14,7 +14,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { deckInvalidated } from '@/store/deck/slice';
 import { selectCanLike } from '@/store/deck/swipes';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { hasBufferHeadroom } from '@/utils/preloading';
+import { getForwardBufferSec } from '@/utils/preloading';
 import { CardActions } from './CardActions';
 import { CardFace, type CardFaceProps } from './CardFace';
 import { SwipeStamp } from './SwipeStamp';
@@ -26,8 +26,9 @@ interface SwipeCardProps extends Required<Pick<CardFaceProps, 'myInterestIds' | 
   card: Card;
   cardWidth: number;
   exitAction?: SwipeAction;
-  /** Called when the intro of `userId` no longer needs all the bandwidth. */
-  onBuffered: (userId: string) => void;
+  shouldPreloadPoster?: boolean;
+  /** Called only by the top card, with the seconds that its intro has buffered ahead. */
+  onForwardBuffer: (userId: string, forwardBufferSec: number) => void;
 }
 
 export const SwipeCard = memo(function SwipeCard({
@@ -36,7 +37,8 @@ export const SwipeCard = memo(function SwipeCard({
   myInterestIds,
   videoMode,
   exitAction,
-  onBuffered,
+  shouldPreloadPoster,
+  onForwardBuffer,
 }: SwipeCardProps) {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
@@ -74,7 +76,7 @@ export const SwipeCard = memo(function SwipeCard({
   const canPress = () => isTop && isAtRest();
 
   function handleVideoError() {
-    onBuffered(card.userId);
+    if (isTop) onForwardBuffer(card.userId, Infinity);
     // The link may have expired, or the member may no longer be visible. A recheck resolves both.
     dispatch(deckInvalidated());
   }
@@ -89,11 +91,13 @@ export const SwipeCard = memo(function SwipeCard({
           card={card}
           myInterestIds={myInterestIds}
           videoMode={videoMode}
+          shouldPreloadPoster={shouldPreloadPoster}
           actions={<CardActions isFocusable={isTop} canPress={canPress} onSwipe={onSwipe} />}
           canPress={canPress}
           onOpenProfile={() => navigation.navigate('ProfileDetail', { userId: card.userId, from: 'deck' })}
           onProgress={(progress) => {
-            if (hasBufferHeadroom(progress, card.video?.durationSec ?? 0)) onBuffered(card.userId);
+            if (isTop)
+              onForwardBuffer(card.userId, getForwardBufferSec(progress, card.video?.durationSec ?? 0));
           }}
           onVideoError={handleVideoError}
         />

@@ -1,7 +1,7 @@
 import type { Photo as ProfilePhoto } from '@second-take/contract';
-import { Image } from 'expo-image';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Photo } from '@/components/ui';
+import { Poster } from './Poster';
 import { VideoSurface, type VideoSurfaceProps } from './VideoSurface';
 
 const BACKDROP_BLUR_RADIUS = 30;
@@ -25,22 +25,8 @@ export function IntroVideo({
   const isLandscape = intro.width > intro.height;
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden">
-      <Image
-        source={intro.posterUrl}
-        accessibilityLabel=""
-        placeholder={intro.thumbhash ? { thumbhash: intro.thumbhash } : undefined}
-        placeholderContentFit="cover"
-        blurRadius={isLandscape ? BACKDROP_BLUR_RADIUS : 0}
-        style={StyleSheet.absoluteFill}
-      />
-      {isLandscape && (
-        <Image
-          source={intro.posterUrl}
-          accessibilityLabel=""
-          contentFit="contain"
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      <Poster intro={intro} blurRadius={isLandscape ? BACKDROP_BLUR_RADIUS : 0} />
+      {isLandscape && <Poster intro={intro} contentFit="contain" />}
       {shouldLoad && !hasFailed && (
         <VideoSurface
           key={intro.url}

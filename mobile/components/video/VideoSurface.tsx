@@ -1,10 +1,10 @@
-import { Image } from 'expo-image';
 import { VideoView, type VideoPlayer } from 'expo-video';
 import { useImperativeHandle, useState, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIntroPlayer, type IntroPlayerOptions } from '@/hooks/video/useIntroPlayer';
 import type { PlayableIntro } from '@/utils/cards';
 import { BufferingIndicator } from './BufferingIndicator';
+import { Poster } from './Poster';
 
 export interface VideoSurfaceProps extends IntroPlayerOptions {
   intro: PlayableIntro;
@@ -12,12 +12,13 @@ export interface VideoSurfaceProps extends IntroPlayerOptions {
   playerRef?: Ref<VideoPlayer>;
 }
 
-/** Owns one native player. The poster covers it until playback has started and a frame is rendered. */
+/** Owns one native player. It is covered until a frame is rendered and, if there is a poster, until playback starts. */
 export function VideoSurface({ intro, contentFit, playerRef, ...options }: VideoSurfaceProps) {
   const { player, isBuffering } = useIntroPlayer(intro, options);
   const [hasFirstFrame, setHasFirstFrame] = useState(false);
   const [hasStarted, setHasStarted] = useState(options.isPlaying);
   if (options.isPlaying && !hasStarted) setHasStarted(true);
+  const isCovered = !hasFirstFrame || (!hasStarted && intro.posterUrl !== undefined);
   useImperativeHandle(playerRef, () => player, [player]);
 
   return (
@@ -33,9 +34,7 @@ export function VideoSurface({ intro, contentFit, playerRef, ...options }: Video
         onFirstFrameRender={() => setHasFirstFrame(true)}
         style={styles.fill}
       />
-      {!(hasFirstFrame && hasStarted) && (
-        <Image source={intro.posterUrl} accessibilityLabel="" contentFit={contentFit} style={styles.fill} />
-      )}
+      {isCovered && <Poster intro={intro} contentFit={contentFit} />}
       {isBuffering && <BufferingIndicator />}
     </>
   );

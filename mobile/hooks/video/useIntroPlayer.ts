@@ -8,6 +8,10 @@ export const PROGRESS_INTERVAL_SEC = 0.25;
 // A paused player buffers only enough to start at once, which leaves the bandwidth to the playing one.
 const FORWARD_BUFFER_SEC = { playing: 20, paused: 3 };
 
+// Near the end of the first frame, at up to 30 frames a second. A waiting player has already shown that frame,
+// so from here it moves as soon as it plays.
+const PRELOAD_POSITION_SEC = 0.033;
+
 export type PlaybackProgress = Pick<TimeUpdateEventPayload, 'currentTime' | 'bufferedPosition'>;
 
 export interface IntroPlayerOptions {
@@ -33,6 +37,10 @@ function seekIntoRange(player: VideoPlayer, { startSec, endSec }: NonNullable<Pl
   // A seek can end slightly before its target.
   const isBeforeRange = player.currentTime < startSec - PROGRESS_INTERVAL_SEC;
   if (isBeforeRange || player.currentTime >= endSec) player.currentTime = startSec;
+}
+
+function seekToPreloadPosition(player: VideoPlayer) {
+  if (player.currentTime === 0) player.currentTime = PRELOAD_POSITION_SEC;
 }
 
 /** Stops the progress timer and cancels the download. */
@@ -74,7 +82,9 @@ export function useIntroPlayer(
 
   const handleStatus = useEffectEvent((newStatus: VideoPlayer['status']) => {
     if (newStatus === 'error') onError();
-    if (newStatus === 'readyToPlay' && range) seekIntoRange(player, range);
+    if (newStatus !== 'readyToPlay') return;
+    if (range) seekIntoRange(player, range);
+    else if (!isPlaying) seekToPreloadPosition(player);
   });
   useEffect(() => handleStatus(status), [status]);
 
