@@ -36,6 +36,9 @@ export const discoveryEndpoints = {
     path: '/swipes/rewind',
     access: 'member',
     summary: 'With Plus, undo my latest swipe if it was a pass',
+    query: z.object({
+      userId: Id.optional().describe('Only if it was on this member, which makes it safe to resend.'),
+    }),
     reply: Card,
   },
 } as const satisfies Endpoints;

@@ -220,6 +220,41 @@ describe('rewind', () => {
     expect(server.getRequests('swipe')).toEqual([]);
   });
 
+  test('offline, undoes a pass that the server saved without answering', async () => {
+    const { server, deck } = await setUpDeck(2);
+    await deck.setOnline(false);
+    deck.swipeTopCard('pass');
+    server.state.swipes.set('m0', 'pass');
+    deck.dispatch(rewindRequested());
+    await deck.setOnline(true);
+    expect(server.state.swipes.size).toBe(0);
+    expect(deck.getCardIds()).toEqual(['m0', 'm1']);
+  });
+
+  test('offline, keeps the pass before the queued one', async () => {
+    const { server, deck } = await setUpDeck(2);
+    deck.swipeTopCard('pass');
+    await flushRequests();
+    await deck.setOnline(false);
+    deck.swipeTopCard('pass');
+    deck.dispatch(rewindRequested());
+    await deck.setOnline(true);
+    expect([...server.state.swipes.keys()]).toEqual(['m0']);
+  });
+
+  test('offline, cancels two queued passes in turn', async () => {
+    const { server, deck } = await setUpDeck(3);
+    await deck.setOnline(false);
+    for (const action of ['pass', 'pass']) deck.swipeTopCard(action);
+    for (let count = 0; count < 2; count++) {
+      deck.dispatch(rewindRequested());
+      await flushRequests();
+    }
+    await deck.setOnline(true);
+    expect(server.state.swipes.size).toBe(0);
+    expect(deck.getCardIds()).toEqual(['m0', 'm1', 'm2']);
+  });
+
   test('after a like, shows the server’s explanation', async () => {
     const { deck } = await setUpDeck(2);
     deck.swipeTopCard('like');

@@ -3,6 +3,7 @@ import { impactAsync } from 'expo-haptics';
 import { Image } from 'expo-image';
 import { clearVideoCacheAsync } from 'expo-video';
 import { AppState } from 'react-native';
+import { CardFace } from '@/components/discover/CardFace';
 import { ProfileDetailScreen } from '@/components/profileDetail/ProfileDetailScreen';
 import { resetDeviceMediaCache } from '@/services/mediaCache/device';
 import { devicePreferencesChanged } from '@/store/device/slice';
@@ -87,7 +88,8 @@ describe('playback', () => {
   });
 
   test('without autoplay, the next card’s poster loads at once', async () => {
-    const { store } = await renderDeck();
+    const card = <CardFace card={buildNamedCard('Noor', 0)} myInterestIds={[]} videoMode="poster" />;
+    const { store } = await renderScreen(() => card);
     act(() => void store.dispatch(devicePreferencesChanged({ autoplay: false })));
     expect(hasPoster('Noor')).toBe(true);
   });

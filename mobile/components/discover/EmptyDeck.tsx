@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { EmptyState, ErrorState, Loading, Skeleton } from '@/components/ui';
 import { selectIsOnline } from '@/store/connection/slice';
 import { deckInvalidated, selectDeckFailure, selectHasMoreCards } from '@/store/deck/slice';
-import { swipeOutbox } from '@/store/deck/swipes';
+import { selectQueuedSwipeCount } from '@/store/deck/swipes';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { formatCount } from '@/utils/text';
 import { DeckMessage } from './DeckMessage';
@@ -28,7 +28,7 @@ function CardSkeleton() {
 }
 
 function OfflineState() {
-  const queuedCount = useAppSelector(swipeOutbox.selectEntries).length;
+  const queuedCount = useAppSelector(selectQueuedSwipeCount);
   const queueNote = queuedCount > 0 ? ` We’ll send your ${formatCount(queuedCount, 'swipe')} then too.` : '';
   return (
     <EmptyState

@@ -6,7 +6,7 @@ import { useNow } from '@/hooks/useNow';
 import { useOutbox } from '@/hooks/useOutbox';
 import { api } from '@/store/api';
 import { deckInvalidated, matchModalOpened, selectPendingMatchId } from '@/store/deck/slice';
-import { sendSwipe, swipeOutbox } from '@/store/deck/swipes';
+import { sendDeckOperation, swipeOutbox } from '@/store/deck/swipes';
 import { runDeckSync } from '@/store/deck/sync';
 import { useAppDispatch, useAppSelector, useAppStore } from '@/store/hooks';
 import { getBrowsingRestriction } from '@/utils/browsing';
@@ -53,7 +53,7 @@ export function useDeckSync(): void {
   const store = useAppStore();
   useDeckRevalidation();
   useEffect(() => runDeckSync(store), [store]);
-  useOutbox(swipeOutbox, sendSwipe);
+  useOutbox(swipeOutbox, sendDeckOperation);
   useLikesReset();
   useMatchModal();
 }

@@ -9,15 +9,19 @@ import { swipeOutbox } from './swipes';
 
 export const rewindRequested = createAction('deck/rewindRequested');
 
-/** Undoes the latest swipe if it was a pass. A pass that is queued offline is undone locally. */
+/** Undoes the latest swipe if it was a pass. */
 export const rewindPass = (): AppThunk => async (dispatch, getState) => {
-  const lastQueued = swipeOutbox.selectEntries(getState()).at(-1);
-  if (!lastQueued) {
-    const card = await dispatch(deckApi.endpoints.rewind.initiate(undefined, { track: false })).unwrap();
+  const entries = swipeOutbox.selectEntries(getState());
+  const lastSwipe = entries.findLast(({ payload }) => payload.action !== 'rewind');
+  if (entries.length === 0) {
+    const card = await dispatch(deckApi.endpoints.rewind.initiate({ query: {} }, { track: false })).unwrap();
     dispatch(cardRestored(card));
-  } else if (lastQueued.payload.action === 'pass' && !selectIsOnline(getState())) {
-    dispatch(entryRemoved(lastQueued.id));
-    dispatch(cardRestored(lastQueued.payload.card));
+  } else if (lastSwipe?.payload.action === 'pass' && !selectIsOnline(getState())) {
+    const { card } = lastSwipe.payload;
+    dispatch(entryRemoved(lastSwipe.id));
+    // The server has the pass already if only its response was lost.
+    dispatch(swipeOutbox.enqueue({ card, action: 'rewind' }));
+    dispatch(cardRestored(card));
   } else {
     // The server has not seen the latest swipe, so it would undo an earlier one.
     throw new ApiError(UNREACHABLE);

@@ -1,4 +1,4 @@
-import type { Match } from '@second-take/contract';
+import type { Card, Match } from '@second-take/contract';
 import { matchesApi } from '@/store/matches/api';
 import { patchMe, selectMe } from '@/store/me/api';
 import { defineOutbox } from '@/store/outbox/define';
@@ -11,12 +11,17 @@ import { toFailure, type Failure } from '@/utils/failure';
 import { deckApi } from './api';
 import { cardRestored, cardSwiped, likeLimitReached, matchCreated, type Swipe } from './slice';
 
+type DeckOperation = Swipe | { card: Card; action: 'rewind' };
+
 /** One partition, so that swipes reach the server in order. */
-export const swipeOutbox = defineOutbox<Swipe>({
+export const swipeOutbox = defineOutbox<DeckOperation>({
   kind: 'swipe',
   getPartitionKey: () => 'swipes',
   maxAttempts: Infinity,
 });
+
+export const selectQueuedSwipeCount = (state: RootState): number =>
+  swipeOutbox.selectEntries(state).filter(({ payload }) => payload.action !== 'rewind').length;
 
 /** The server's count minus the queued likes. Null when unlimited. */
 export function selectLikesLeft(state: RootState): number | null {
@@ -69,8 +74,8 @@ const handleRejectedSwipe =
     }
   };
 
-export const sendSwipe: Sender<Swipe> =
-  ({ id, payload: swipe }) =>
+const sendSwipe =
+  (entryId: string, swipe: Swipe): AppThunk =>
   async (dispatch) => {
     const body = { toUserId: swipe.card.userId, action: swipe.action };
     try {
@@ -79,13 +84,27 @@ export const sendSwipe: Sender<Swipe> =
       ).unwrap();
       // Both updates happen in one tick, so that `selectLikesLeft` never renders this like twice.
       dispatch(patchMe({ likesLeft }));
-      dispatch(entryRemoved(id));
+      dispatch(entryRemoved(entryId));
       // A repeated like from Views returns the existing match, which may already have a conversation.
       if (match && !match.lastMessage) dispatch(storeMatch(match));
     } catch (error) {
       const failure = toFailure(error);
       if (canResendAfter(failure)) throw error;
-      dispatch(entryRemoved(id));
+      dispatch(entryRemoved(entryId));
       dispatch(handleRejectedSwipe(swipe, failure));
     }
   };
+
+const sendRewind =
+  ({ userId }: Card): AppThunk =>
+  async (dispatch) => {
+    try {
+      await dispatch(deckApi.endpoints.rewind.initiate({ query: { userId } }, { track: false })).unwrap();
+    } catch (error) {
+      // The usual response is `nothing_to_rewind`: the pass never reached the server.
+      if (canResendAfter(toFailure(error))) throw error;
+    }
+  };
+
+export const sendDeckOperation: Sender<DeckOperation> = ({ id, payload }) =>
+  payload.action === 'rewind' ? sendRewind(payload.card) : sendSwipe(id, payload);

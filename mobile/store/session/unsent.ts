@@ -1,5 +1,5 @@
 import { messageOutbox } from '@/store/chat/outbox';
-import { swipeOutbox } from '@/store/deck/swipes';
+import { selectQueuedSwipeCount } from '@/store/deck/swipes';
 import type { RootState } from '@/store/types';
 import { selectUnfinishedUploads } from '@/store/uploads/selectors';
 import { formatCount } from '@/utils/text';
@@ -8,7 +8,7 @@ import { formatCount } from '@/utils/text';
 export function selectUnsentSummary(state: RootState): string {
   const counts = {
     message: messageOutbox.selectEntries(state).length,
-    swipe: swipeOutbox.selectEntries(state).length,
+    swipe: selectQueuedSwipeCount(state),
     // An upload with a `mediaId` has already reached the server.
     upload: selectUnfinishedUploads(state).filter(({ mediaId }) => mediaId === undefined).length,
   };

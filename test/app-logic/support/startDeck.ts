@@ -3,7 +3,7 @@ import { LIMITS } from '@second-take/contract';
 import { onTestFinished } from 'vitest';
 import { networkChanged } from '@/store/connection/slice';
 import { selectCards } from '@/store/deck/slice';
-import { sendSwipe, submitSwipe, swipeOutbox } from '@/store/deck/swipes';
+import { sendDeckOperation, submitSwipe, swipeOutbox } from '@/store/deck/swipes';
 import { runDeckSync } from '@/store/deck/sync';
 import { meApi } from '@/store/me/api';
 import { runOutbox } from '@/store/outbox/run';
@@ -43,9 +43,10 @@ export function createDeckServer(candidateCount, me = buildMe()) {
       state.swipes.set(toUserId, action);
       return { match: null, likesLeft: state.me.likesLeft };
     },
-    rewind() {
+    rewind({ query }) {
       const [userId, action] = [...state.swipes].at(-1) ?? [];
-      if (action !== 'pass') return buildErrorReply('nothing_to_rewind', 'Nothing to rewind.');
+      if (action !== 'pass' || (query.userId && query.userId !== userId))
+        return buildErrorReply('nothing_to_rewind', 'Nothing to rewind.');
       state.swipes.delete(userId);
       return findCard(userId);
     },
@@ -61,7 +62,7 @@ export async function startDeck(server, device = createFakeDevice({ signedIn: tr
     apiUrl: 'http://server.invalid',
   });
   await dispatch(meApi.endpoints.getMe.initiate());
-  const stopFunctions = [runDeckSync(store), runOutbox(store, swipeOutbox, sendSwipe)];
+  const stopFunctions = [runDeckSync(store), runOutbox(store, swipeOutbox, sendDeckOperation)];
   async function stopDeck() {
     for (const stopTask of stopFunctions) stopTask();
     await closeStore();

@@ -104,6 +104,16 @@ describe('rewind', () => {
     expect(await deckOf(ana)).toEqual([]);
   });
 
+  test('that names its member leaves an earlier pass alone when it is resent', async () => {
+    const [ana, ben, cy] = await addMembers(server, 3, { position: { lat: 20, lng: 20 } });
+    await store.subscribe(ana);
+    for (const other of [ben, cy]) await pass(ana, other);
+    const request = { query: { userId: cy.id } };
+    await ana.api.rewind(request);
+    await expect(ana.api.rewind(request)).rejects.toMatchObject({ code: 'nothing_to_rewind' });
+    expect(await deckOf(ana)).toEqual([cy.id]);
+  });
+
   test('is refused while I am paused', async () => {
     const [ana, ben] = await addMembers(server, 2);
     await store.subscribe(ana);

@@ -19,7 +19,7 @@ export const discovery: Feature = {
       items: await recheckDeck(ctx, caller, body.userIds),
     }));
     route(endpoints.swipe, ({ caller, body }) => swipe(ctx, caller, body));
-    route(endpoints.rewind, ({ caller }) => rewind(ctx, caller));
+    route(endpoints.rewind, ({ caller, query }) => rewind(ctx, caller, query.userId));
   },
   chores: [forgetOldQuotas],
 };

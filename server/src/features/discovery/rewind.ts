@@ -11,7 +11,11 @@ import { removePass } from './swipes';
 const nothingToRewind = () =>
   new Refusal('nothing_to_rewind', 'Rewind brings someone back only when your last swipe was a pass.');
 
-export async function rewind(ctx: Context, caller: Caller): Promise<Card> {
+export async function rewind(
+  ctx: Context,
+  caller: Caller,
+  expectedUserId: string | undefined,
+): Promise<Card> {
   if (!(await isSubscriber(ctx, caller.id)))
     throw new Refusal('subscription_required', 'Rewind comes with Second Take Plus.');
   if (caller.status !== 'active') throw createNotBrowsingError(caller);
@@ -23,6 +27,7 @@ export async function rewind(ctx: Context, caller: Caller): Promise<Card> {
     .limit(1)
     .executeTakeFirst();
   if (latest?.action !== 'pass') throw nothingToRewind();
+  if (expectedUserId && latest.toUserId !== expectedUserId) throw nothingToRewind();
 
   const card = await requireCard(ctx, caller.id, latest.toUserId);
   await inTransaction(ctx, async (tx) => {
