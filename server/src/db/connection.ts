@@ -29,6 +29,8 @@ export interface Tables
 export type Db = Kysely<Tables>;
 
 export const DEFAULT_POOL_SIZE = 12;
+/** A new connection has to load the catalogue and plan its statements, which slows its first requests. */
+const IDLE_TIMEOUT_MS = 300_000;
 
 const types = new pg.TypeOverrides();
 // A calendar date has no time zone, so it must never become a Date.
@@ -48,8 +50,13 @@ export function connect(
   onLost: (error: Error) => void,
   poolSize = DEFAULT_POOL_SIZE,
 ): { pool: pg.Pool; db: Db } {
-  // Compiling a query to machine code costs more than any of ours takes to run.
-  const pool = new pg.Pool({ ...connectionOptions(address), max: poolSize, options: '-c jit=off' });
+  const pool = new pg.Pool({
+    ...connectionOptions(address),
+    max: poolSize,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
+    // Compiling a query to machine code, or starting parallel workers, costs more than any of ours takes to run.
+    options: '-c jit=off -c max_parallel_workers_per_gather=0',
+  });
   pool.on('error', onLost);
   // A connection that is cut while checked out emits on itself, not on the pool.
   pool.on('connect', (client) => client.on('error', onLost));

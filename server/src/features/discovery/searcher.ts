@@ -1,3 +1,4 @@
+import { TypedFastBitSet } from 'typedfastbitset';
 import type { Caller } from '../../platform/access';
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
@@ -17,7 +18,7 @@ export interface Searcher {
   age: number;
   cohort: number;
   /** The searcher, and whoever they have swiped on, rated "no", blocked or been blocked by. */
-  excludedNumbers: Set<number>;
+  excludedNumbers: TypedFastBitSet;
   nowMs: number;
   /** The UTC date, as 20300615. */
   today: number;
@@ -54,7 +55,7 @@ export async function loadSearcher({ pool, clock }: Context, caller: Caller): Pr
   const { rows } = await pool.query<SearcherRow>({ ...SEARCHER_QUERY, values: [caller.id, today] });
   const [row] = rows;
   if (!row) throw createNotBrowsingError(caller);
-  const excludedNumbers = new Set<number>();
+  const excludedNumbers = new TypedFastBitSet();
   for (const chunk of row.excludedChunks) for (const memberNumber of chunk) excludedNumbers.add(memberNumber);
   const { age, cohort } = row;
   return { record: parseRecord(row.record), age, cohort, excludedNumbers, nowMs: now.getTime(), today };
