@@ -12,11 +12,17 @@ const PURGE_AFTER = 30 * DAY - HOUR;
 export function deleteAccount(ctx: Context, userId: string): Promise<void> {
   return inTransaction(ctx, async (tx) => {
     const { db } = tx;
-    const email = (await db.selectFrom('users').select('email').where('id', '=', userId).executeTakeFirst())
-      ?.email;
-    if (!email) return;
+    const identity = await db
+      .selectFrom('users')
+      .select(['email', 'confirmedAt'])
+      .where('id', '=', userId)
+      .executeTakeFirst();
+    if (!identity?.email) return;
+    const { email, confirmedAt } = identity;
     await lockAddress(tx, email);
-    await db.deleteFrom('users').where('id', '=', userId).where('confirmedAt', 'is', null).execute();
+    // The account may have been confirmed while this waited for the lock.
+    if (!confirmedAt)
+      await db.deleteFrom('users').where('id', '=', userId).where('confirmedAt', 'is', null).execute();
 
     await lockProfile(tx, userId);
     const account = await db
