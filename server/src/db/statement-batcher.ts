@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { DatabaseError, type Pool } from 'pg';
 
-/** A busy statement runs at most this often, which gives the next batch time to fill. */
-const MIN_INTERVAL_MS = 5;
+/** After a batch of several calls, the next has this long to fill. A lone caller never waits. */
+const MIN_INTERVAL_MS = 12;
 /** The next batch starts after this long even if the previous one hangs on a dead connection. */
 const MAX_INTERVAL_MS = 100;
 const MAX_BATCH_SIZE = 500;
@@ -54,8 +54,9 @@ export class StatementBatcher {
   private async drainQueue(statement: BatchStatement, queue: Set<Call>): Promise<void> {
     this.queues.set(statement, queue);
     while (queue.size > 0) {
-      const execution = this.executeBatch(statement, takeBatch(queue));
-      await Promise.all([sleep(MIN_INTERVAL_MS), Promise.race([execution, sleep(MAX_INTERVAL_MS)])]);
+      const calls = takeBatch(queue);
+      const execution = Promise.race([this.executeBatch(statement, calls), sleep(MAX_INTERVAL_MS)]);
+      await Promise.all([execution, calls.length > 1 && sleep(MIN_INTERVAL_MS)]);
     }
     this.queues.delete(statement);
   }

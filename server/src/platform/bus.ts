@@ -23,7 +23,7 @@ export interface Bus {
 const RECONNECT_DELAY_MS = 500;
 const PEER_CHECK_INTERVAL_MS = 2000;
 // A NOTIFY costs about the same for one signal as for fifty, so a busy process batches them.
-const MIN_PUBLISH_INTERVAL_MS = 4;
+const MIN_PUBLISH_INTERVAL_MS = 8;
 
 export async function startBus(databaseUrl: string, log: Logger): Promise<Bus> {
   const listeners: ((signal: Signal) => void)[] = [];
