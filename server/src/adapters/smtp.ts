@@ -19,9 +19,8 @@ export function smtpMailer(url: string, from: string): Mailer {
     url,
     // Reusing a connection skips the greeting, TLS and login, which take longer than the mail itself.
     pool: true,
-    // With a limit or with retries, mails would queue behind a silent server for longer than the timeout.
+    // With a limit, a burst of mails could spend the whole timeout in the pool's queue.
     maxConnections: Infinity,
-    maxRequeues: 0,
     idleTimeout: TIMEOUT_MS - 1000,
     connectionTimeout: TIMEOUT_MS,
     greetingTimeout: TIMEOUT_MS,
@@ -29,8 +28,10 @@ export function smtpMailer(url: string, from: string): Mailer {
   });
   return {
     async send({ to, subject, text }) {
+      // The pool retries when the server has dropped a connection, so one timeout must span all attempts.
+      const signal = AbortSignal.timeout(TIMEOUT_MS);
       await transport
-        .sendMail({ from, to: { name: '', address: to }, subject, text })
+        .sendMail({ from, to: { name: '', address: to }, subject, text, signal })
         .catch(rethrowWithoutReply);
     },
   };
