@@ -64,6 +64,16 @@ describe.each(['suspension', 'deletion'])('the %s of a member with many matches'
     expect(outcomes.map(({ reason }) => reason?.code)).toEqual(Array(5).fill('not_found'));
   });
 
+  test('leaves the match and its messages out of the export before the job runs', async () => {
+    const couple = await addCoupleWithManyMatches();
+    await (await openSocket(server, couple.ben)).say(couple.conversationId, 'hello');
+    await ENDINGS[ending](couple, server);
+    expect(await couple.ben.api.exportAccount({ query: {} })).toMatchObject({
+      matches: [],
+      messagesSent: [],
+    });
+  });
+
   test('ends the match when the job runs', async () => {
     const { ben, matchId } = await addEndedCouple();
     const socket = await openSocket(server, ben);

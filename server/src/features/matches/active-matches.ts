@@ -13,13 +13,14 @@ const PAGE_SIZE = 30;
 /** The same answer however the match ended, and if it never was the caller's. */
 export const matchGone = () => new Refusal('not_found', 'This chat isn’t available any more.');
 
-/** The stored status can lag behind a suspension or a deletion (see `reconcileMatches`), so this checks the account too. */
+/**
+ * For a query on `match_sides`. The stored status can lag behind a suspension or a deletion (see
+ * `reconcileMatches`), so this checks the other member's account too.
+ */
+export const isActiveMatchSide = sql<boolean>`(status = 'active' and ${hasEnabledAccount(sql.ref('other_id'))})`;
+
 export const activeMatchesOf = ({ db }: Context, userId: string) =>
-  db
-    .selectFrom('matchSides')
-    .where('userId', '=', userId)
-    .where('status', '=', 'active')
-    .where(hasEnabledAccount(sql.ref('other_id')));
+  db.selectFrom('matchSides').where('userId', '=', userId).where(isActiveMatchSide);
 
 async function loadLastMessages({ db }: Context, sides: MatchSide[]): Promise<MessageRow[]> {
   const chatting = sides.filter(({ lastSeq }) => lastSeq > 0);

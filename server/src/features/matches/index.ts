@@ -5,7 +5,7 @@ import { unmatch } from './end-match';
 import { listPastMatches } from './past-matches';
 import { RECONCILE_QUEUE, runReconcileJob } from './reconcile-matches';
 
-export { activeMatchesOf, findMatchWith, matchGone } from './active-matches';
+export { activeMatchesOf, findMatchWith, isActiveMatchSide, matchGone } from './active-matches';
 export { endMatchForBlock } from './end-match';
 export { firstName, nameOf, pastMatchHorizon } from './past-matches';
 export { toMessage } from './present-message';

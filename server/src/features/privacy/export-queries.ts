@@ -1,7 +1,7 @@
 import type { ExportLists } from '@second-take/contract';
 import { type RawBuilder, sql } from 'kysely';
 import type { CursorKey } from '../../platform/paging';
-import { nameOf } from '../matches';
+import { isActiveMatchSide, nameOf } from '../matches';
 import { LISTED_BLOCKED_ID } from '../safety';
 
 /** A row's sort key, which the cursor reveals to the member, and the columns to export. */
@@ -23,14 +23,14 @@ export const EXPORT_QUERIES: Record<keyof ExportLists, ExportQuery> = {
 
   matches: (userId, after) => sql`
     select conversation_id as key_id, id, conversation_id, created_at from match_sides
-    where user_id = ${userId} and status = 'active' and conversation_id > ${after.id} order by key_id`,
+    where user_id = ${userId} and ${isActiveMatchSide} and conversation_id > ${after.id} order by key_id`,
 
   // Sorting the conversations first lets the query stop reading messages once the page is full.
   messagesSent: (userId, after) => sql`
     select conversation_id as key_id, seq as key_number, conversation_id, body, sent_at
     from (
       select conversation_id from match_sides
-      where user_id = ${userId} and status = 'active' and conversation_id >= ${after.id}
+      where user_id = ${userId} and ${isActiveMatchSide} and conversation_id >= ${after.id}
       order by conversation_id
     ) chat, lateral (
       select seq, body, sent_at from messages
