@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
-import { DAY } from '../../../server/src/platform/time';
+import { DAY, earlier } from '../../../server/src/platform/time';
 import { addCouple } from '../../support/couple';
+import { ENDINGS } from '../../support/endings';
 import { facelessPhotoFile } from '../../support/media-fixtures';
 import { addMember } from '../../support/members';
 import { lockRow, waitForBlockedQueries } from '../../support/row-locks';
@@ -92,6 +93,51 @@ describe('a block', () => {
     await blockMember(ana, ben);
     await ana.api.unblock({ params: { userId: ben.id } });
     expect([await listMatchIds(ana), await listMatchIds(ben)]).toEqual([[], []]);
+  });
+});
+
+describe('the name in the blocked list', () => {
+  const renameMember = ({ id }, displayName) =>
+    server.db.updateTable('profiles').set({ displayName }).where('userId', '=', id).execute();
+
+  async function blockAndGetListedName(blocker, blocked) {
+    await blockMember(blocker, blocked);
+    return (await blocker.api.listBlocks({ query: {} })).items[0].displayName;
+  }
+
+  test('is the full name of a visible member', async () => {
+    const [ana, ben] = await addMembers(2);
+    await renameMember(ana, 'Ana Silva');
+    expect(await blockAndGetListedName(ben, ana)).toBe('Ana Silva');
+  });
+
+  test.each([
+    ['block', ENDINGS.block],
+    ['suspension', ENDINGS.suspension],
+    ['deletion', ENDINGS.deletion],
+    ['pause', ({ ana }) => ana.api.updateSettings({ body: { paused: true } })],
+  ])('is null for a member who never matched and is hidden by a %s', async (_reason, hideAna) => {
+    const [ana, ben] = await addMembers(2);
+    await hideAna({ ana, ben }, server);
+    expect(await blockAndGetListedName(ben, ana)).toBeNull();
+  });
+
+  test.each(['unmatch', 'block', 'suspension'])(
+    'is the first name of a match ended by %s',
+    async (ending) => {
+      const couple = await addCouple(server);
+      await ENDINGS[ending](couple, server);
+      await renameMember(couple.ana, 'Ana Silva');
+      expect(await blockAndGetListedName(couple.ben, couple.ana)).toBe('Ana');
+    },
+  );
+
+  test('is null for a match that Past matches no longer lists', async () => {
+    const couple = await addCouple(server);
+    await ENDINGS.unmatch(couple);
+    const endedAt = earlier(server.clock.now(), 31 * DAY);
+    await server.db.updateTable('matches').set({ endedAt }).where('id', '=', couple.matchId).execute();
+    expect(await blockAndGetListedName(couple.ben, couple.ana)).toBeNull();
   });
 });
 

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { type Context, inTransaction } from '../../platform/context';
 import { readCursor, toPage } from '../../platform/paging';
-import { endMatchForBlock } from '../matches';
-import { lockPair } from '../visibility';
+import { endMatchForBlock, firstName, nameOf, pastMatchHorizon } from '../matches';
+import { lockPair, visibleTo } from '../visibility';
 import { requireSubject } from './subject';
 
 const PAGE_SIZE = 50;
@@ -19,23 +19,39 @@ async function hasSwiped({ db }: Context, fromUserId: string, toUserId: string):
   return swipe !== undefined;
 }
 
+/**
+ * As much of the name of `userId` as `viewerId` can already read: all of it on a visible profile, the first name
+ * in Past matches, and otherwise none, whatever the reason that the profile is hidden.
+ */
+async function loadVisibleName(ctx: Context, viewerId: string, userId: string): Promise<string | null> {
+  const { name, isVisible, isRecentMatch } = await ctx.db
+    .selectNoFrom([
+      nameOf(sql.val(userId)).as('name'),
+      visibleTo(viewerId, userId).as('isVisible'),
+      sql<boolean>`exists (
+        select from match_sides where user_id = ${viewerId} and other_id = ${userId}
+          and (ended_at is null or ended_at > ${pastMatchHorizon(ctx)})
+      )`.as('isRecentMatch'),
+    ])
+    .executeTakeFirstOrThrow();
+  if (isVisible) return name;
+  return isRecentMatch ? firstName(name) : null;
+}
+
 export function blockMember(ctx: Context, blockerId: string, userId: string): Promise<void> {
   return inTransaction(ctx, async (tx) => {
-    const { accountId: blockedId, profile } = await requireSubject(tx, blockerId, userId);
+    const { accountId: blockedId } = await requireSubject(tx, blockerId, userId);
     await lockPair(tx, blockerId, blockedId);
+    const blockedName = await loadVisibleName(tx, blockerId, userId);
     await tx.db
       .insertInto('blocks')
-      .values((eb) => ({
+      .values({
         blockerId,
         blockedId,
         originalBlockedId: blockedId === userId ? null : userId,
-        blockedName: eb
-          .selectFrom('users')
-          .select(eb.val(profile.displayName).as('name'))
-          .where('id', '=', userId)
-          .where('deletedAt', 'is', null),
+        blockedName,
         createdAt: tx.clock.now(),
-      }))
+      })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
     await endMatchForBlock(tx, blockerId, blockedId);
