@@ -2,6 +2,7 @@ import { SOCKET_CLOSE } from '@second-take/contract';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createApiClient } from '../../dev/server/api-client';
 import { addCouple } from '../support/couple';
+import { addMember } from '../support/members';
 import { serverForFile } from '../support/server-for-file';
 import { spawnServer } from '../support/server-process';
 import { newAddress, PASSWORD } from '../support/sign-up';
@@ -127,6 +128,45 @@ describe('every database connection is cut during a burst of messages and swipes
   test('every like makes one match', () => expectEveryLikeMatchedOnce(burst));
   test('every like is charged once', () => expectEveryLikeChargedOnce(burst));
   test('both processes become healthy again', waitUntilHealthy);
+});
+
+describe('Discover in one process shows a member who unpaused through another', () => {
+  // Pausing would prove nothing: a paused member's card is withheld even if the candidate index is stale.
+  const setPaused = (member, paused) => member.api.updateSettings({ body: { paused } });
+
+  async function listDeckIds(member) {
+    const { items } = await createApiClient(apiProcess.url, member).discover();
+    return items.map(({ userId }) => userId);
+  }
+
+  /** `position` must be out of range of every other member. */
+  async function addViewerAndPausedMember(position) {
+    const [viewer, member] = await Promise.all([
+      addMember(server, { position }),
+      addMember(server, { position }),
+    ]);
+    await setPaused(member, true);
+    expect(await listDeckIds(viewer)).toEqual([]);
+    return { viewer, member };
+  }
+
+  test('in the next request', async () => {
+    const { viewer, member } = await addViewerAndPausedMember({ lat: 0, lng: 60 });
+    await setPaused(member, false);
+    expect(await listDeckIds(viewer)).toEqual([member.id]);
+  });
+
+  test('after every database connection was cut', async () => {
+    const { viewer, member } = await addViewerAndPausedMember({ lat: 0, lng: 120 });
+    const countFailedSyncs = () => apiProcess.output().split('candidate index not synced').length - 1;
+    const initialCount = countFailedSyncs();
+    await runWithConnectionsRefused(server.database, async () => {
+      await terminateAllConnections(server.database);
+      await expect.poll(countFailedSyncs).toBeGreaterThan(initialCount);
+    });
+    await setPaused(member, false);
+    expect(await listDeckIds(viewer)).toEqual([member.id]);
+  });
 });
 
 describe('the listeners cannot reconnect for a while', () => {
