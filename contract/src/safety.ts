@@ -15,7 +15,9 @@ export const BlockedMember = z.object({
   displayName: z
     .string()
     .nullable()
-    .describe('As it was at the block; null once they have deleted their account.'),
+    .describe(
+      'As I could see it at the block; null if it was hidden then, or they have deleted their account.',
+    ),
   createdAt: Instant,
 });
 export type BlockedMember = z.infer<typeof BlockedMember>;

@@ -11,6 +11,7 @@ import safety from './migrations/008-safety';
 import viewsAndPlus from './migrations/009-views-and-plus';
 import discovery from './migrations/010-discovery';
 import candidateIndex from './migrations/011-candidate-index';
+import namesAtEnd from './migrations/012-names-at-end';
 
 const STATEMENTS = {
   '001-accounts': accounts,
@@ -24,6 +25,7 @@ const STATEMENTS = {
   '009-views-and-plus': viewsAndPlus,
   '010-discovery': discovery,
   '011-candidate-index': candidateIndex,
+  '012-names-at-end': namesAtEnd,
 };
 
 const toMigration = (statements: string): Migration => ({

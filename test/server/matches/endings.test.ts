@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { DAY } from '../../../server/src/platform/time';
+import { DAY, earlier } from '../../../server/src/platform/time';
 import { addCouple, addMatch } from '../../support/couple';
 import { ENDINGS, suspend } from '../../support/endings';
 import { addMember, matchUp } from '../../support/members';
@@ -44,6 +44,20 @@ test.each(Object.keys(ENDINGS))('%s looks like every other ending to the other p
   await expect(ben.api.listMessages({ params: { id: conversationId }, query: {} })).rejects.toMatchObject(
     gone,
   );
+});
+
+test.each(['unmatch', 'block'])('a rename after the %s does not reach the other person', async (ending) => {
+  const couple = await addCouple(server);
+  const { ana, ben, matchId } = couple;
+  const scheduledAt = earlier(server.clock.now(), DAY).toISOString();
+  await ben.api.logDate({ params: { id: matchId }, body: { scheduledAt } });
+  await ENDINGS[ending](couple);
+  await ana.api.updateProfile({ body: { displayName: 'Zoe' } });
+  await ben.api.block({ body: { userId: ana.id } });
+
+  expect(await pastOf(ben)).toMatchObject([{ displayName: 'Ana' }]);
+  expect((await ben.api.listDates({ query: {} })).items).toMatchObject([{ withName: 'Ana' }]);
+  expect((await ben.api.listBlocks({ query: {} })).items).toMatchObject([{ displayName: 'Ana' }]);
 });
 
 test('a match that a block ended keeps the profile hidden after the unblock, as an unmatch does', async () => {

@@ -4,6 +4,7 @@ import { createMigrator, migrate } from '../../../server/src/db/migrate';
 import { startCandidateIndex } from '../../../server/src/features/discovery/candidate-index';
 import { loadDeck } from '../../../server/src/features/discovery/deck';
 import { assignInterestBits } from '../../../server/src/features/discovery/interest-bits';
+import { listPastMatches } from '../../../server/src/features/matches/past-matches';
 import { createLog } from '../../../server/src/platform/log';
 import { createDatabase } from '../../support/database';
 import { addMember } from '../../support/members';
@@ -31,4 +32,21 @@ test('profiles and swipes stored before 011-candidate-index produce the same dec
   const index = await startCandidateIndex(ctx);
   const cards = await loadDeck(ctx, index, ana).finally(() => index.stop());
   expect(cards.map(({ userId }) => userId)).toEqual([hiker.id, other.id]);
+});
+
+test('a match that ended before 012-names-at-end keeps the names that it had then', async () => {
+  const ctx = await createContextAt('011-candidate-index');
+  const [ana, ben] = await Promise.all(
+    ['Ana', 'Ben'].map((displayName) => addMember({ ctx, url: '' }, { displayName })),
+  );
+  const [userA, userB] = [ana.id, ben.id].sort();
+  const now = ctx.clock.now();
+  await ctx.db
+    .insertInto('matches')
+    .values({ userA, userB, status: 'unmatched', createdAt: now, endedAt: now })
+    .execute();
+
+  await migrate(ctx.db);
+  await ctx.db.updateTable('profiles').set({ displayName: 'Zoe' }).execute();
+  expect((await listPastMatches(ctx, ben.id)).items).toMatchObject([{ displayName: 'Ana' }]);
 });

@@ -8,6 +8,7 @@ interface MatchTable {
   conversationId: Generated<string>;
   createdAt: Date;
   endedAt: Date | null;
+  namesAtEnd: string[] | null;
   activeAt: Generated<Date>;
   lastSeq: Generated<number>;
 }
@@ -20,7 +21,7 @@ export interface Receipts {
   theirRead: number;
 }
 
-export interface MatchSide extends Omit<Selectable<MatchTable>, 'userA' | 'userB'>, Receipts {
+export interface MatchSide extends Omit<Selectable<MatchTable>, 'userA' | 'userB' | 'namesAtEnd'>, Receipts {
   userId: string;
   otherId: string;
   unreadCount: number;

@@ -4,7 +4,7 @@ import { type Context, inTransaction } from '../../platform/context';
 import { earlier, HOUR } from '../../platform/time';
 import { notify } from '../notices';
 import { lockPair } from '../visibility';
-import { type DateSide, dateSides, notCalledOff, toDateEvent } from './my-dates';
+import { type DateSide, dateSides, excludeCancelledDates, toDateEvent } from './my-dates';
 
 const REMINDERS_PER_ROUND = 2000;
 
@@ -51,7 +51,7 @@ export async function remindToRate(ctx: Context): Promise<void> {
         .returning('id')
         .executeTakeFirst();
       if (!claimed) return;
-      const sides = await dateSides(tx).where('date.id', '=', id).where(notCalledOff(tx)).execute();
+      const sides = await dateSides(tx).where('date.id', '=', id).where(excludeCancelledDates(tx)).execute();
       for (const side of sides) if (!side.myAnswer) await notifyAboutDate(tx, side, 'rating_reminder');
     });
   }

@@ -5,7 +5,7 @@ import { type Context, inTransaction } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import { readCursor, toPage } from '../../platform/paging';
 import { DAY, later } from '../../platform/time';
-import { firstName, nameOf, pastMatchHorizon } from '../matches';
+import { firstName, pastMatchHorizon, selectNameKnownTo } from '../matches';
 import { hasEnabledAccount, inTouch, lockPair } from '../visibility';
 
 const PAGE_SIZE = 50;
@@ -27,15 +27,15 @@ export const dateSides = (ctx: Context) =>
       matchStatus.as('status'),
       'own.answer as myAnswer',
       'own.createdAt as answeredAt',
-      nameOf(eb.ref('date.otherId')).as('name'),
+      selectNameKnownTo(eb.ref('date.userId'), eb.ref('date.otherId')).as('name'),
       inTouch(eb.ref('date.userId'), eb.ref('date.otherId')).as('inTouch'),
     ])
     .where(sql<boolean>`coalesce(matches.ended_at > ${pastMatchHorizon(ctx)}, true)`);
 
 export type DateSide = InferResult<ReturnType<typeof dateSides>>[number];
 
-/** Ending a match calls off the dates that were still ahead. */
-export const notCalledOff = ({ clock }: Context) => sql<boolean>`(
+/** Ending a match cancels the dates that were still ahead. */
+export const excludeCancelledDates = ({ clock }: Context) => sql<boolean>`(
   ${matchStatus} = 'active' or date.scheduled_at <= coalesce(matches.ended_at, ${clock.now()})
 )`;
 
@@ -92,7 +92,7 @@ export async function listDates(
   { cursor, matchId }: InputOf<typeof endpoints.listDates>['query'],
 ): Promise<ReplyOf<typeof endpoints.listDates>> {
   const from = readCursor(cursor);
-  let listed = dateSides(ctx).where('date.userId', '=', userId).where(notCalledOff(ctx));
+  let listed = dateSides(ctx).where('date.userId', '=', userId).where(excludeCancelledDates(ctx));
   if (matchId) listed = listed.where('date.matchId', '=', matchId);
   if (from) listed = listed.where(sql<boolean>`(date.scheduled_at, date.id) < (${from.at}, ${from.id})`);
   const sides = await listed

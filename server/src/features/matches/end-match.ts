@@ -24,7 +24,11 @@ export async function endMatches(
     .execute();
   await db
     .updateTable('matches')
-    .set({ status, endedAt: sql`coalesce(ended_at, ${clock.now()})` })
+    .set({
+      status,
+      endedAt: sql`coalesce(ended_at, ${clock.now()})`,
+      namesAtEnd: sql`coalesce(names_at_end, get_display_names(user_a, user_b))`,
+    })
     .where(sql<boolean>`id = any(${open.map(({ id }) => id)})`)
     .execute();
   for (const { id, userA, userB, endedAt } of open) {

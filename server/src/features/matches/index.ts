@@ -7,7 +7,7 @@ import { RECONCILE_QUEUE, runReconcileJob } from './reconcile-matches';
 
 export { activeMatchesOf, findMatchWith, isActiveMatchSide, matchGone } from './active-matches';
 export { endMatchForBlock } from './end-match';
-export { firstName, nameOf, pastMatchHorizon } from './past-matches';
+export { firstName, pastMatchHorizon, selectNameKnownTo } from './past-matches';
 export { toMessage } from './present-message';
 export { reconcileMatches } from './reconcile-matches';
 export { createMatch } from './start-match';

@@ -17,7 +17,7 @@ export async function restoreMatches({ db, signal }: Context, userId: string): P
     .execute();
   const restored = await db
     .updateTable('matches')
-    .set({ status: 'active', endedAt: null })
+    .set({ status: 'active', endedAt: null, namesAtEnd: null })
     .where(isSuspendedMatch)
     .where((eb) => bothInTouch(eb.ref('userA'), eb.ref('userB')))
     .returning(['userA', 'userB'])

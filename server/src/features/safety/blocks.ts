@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { type Context, inTransaction } from '../../platform/context';
 import { readCursor, toPage } from '../../platform/paging';
-import { endMatchForBlock, firstName, nameOf, pastMatchHorizon } from '../matches';
+import { endMatchForBlock, firstName, pastMatchHorizon, selectNameKnownTo } from '../matches';
 import { lockPair, visibleTo } from '../visibility';
 import { requireSubject } from './subject';
 
@@ -26,7 +26,7 @@ async function hasSwiped({ db }: Context, fromUserId: string, toUserId: string):
 async function loadVisibleName(ctx: Context, viewerId: string, userId: string): Promise<string | null> {
   const { name, isVisible, isRecentMatch } = await ctx.db
     .selectNoFrom([
-      nameOf(sql.val(userId)).as('name'),
+      selectNameKnownTo(viewerId, userId).as('name'),
       visibleTo(viewerId, userId).as('isVisible'),
       sql<boolean>`exists (
         select from match_sides where user_id = ${viewerId} and other_id = ${userId}

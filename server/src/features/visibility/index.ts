@@ -1,2 +1,2 @@
 export { lockPair, lockProfile } from './locks';
-export { hasEnabledAccount, inTouch, notAvailable, requireVisible, visibleTo } from './rule';
+export { hasEnabledAccount, inTouch, type Member, notAvailable, requireVisible, visibleTo } from './rule';

@@ -3,7 +3,7 @@ import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 
 /** An id, or a column that holds one. */
-type Member = string | Expression<string | null>;
+export type Member = string | Expression<string | null>;
 
 // `offset 0` keeps each subquery below an index look-up per row. Without it the planner may hash the whole
 // table, or merge the subqueries into a join that takes longer to plan than to run.
