@@ -55,8 +55,9 @@ export class StatementBatcher {
     this.queues.set(statement, queue);
     while (queue.size > 0) {
       const calls = takeBatch(queue);
-      const execution = Promise.race([this.executeBatch(statement, calls), sleep(MAX_INTERVAL_MS)]);
-      await Promise.all([execution, calls.length > 1 && sleep(MIN_INTERVAL_MS)]);
+      const minInterval = calls.length > 1 ? sleep(MIN_INTERVAL_MS) : undefined;
+      await Promise.race([this.executeBatch(statement, calls), sleep(MAX_INTERVAL_MS)]);
+      await minInterval;
     }
     this.queues.delete(statement);
   }

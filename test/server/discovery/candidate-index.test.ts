@@ -11,7 +11,7 @@ const server = await serverForFile();
 const addNeighbours = (count) => addMembers(server, count, { position: createIsolatedPosition() });
 const getSortedIds = (members) => members.map(({ id }) => id).sort();
 
-/** A second index, as in another process. `pool.intercept` can delay, change or fail its query results. */
+/** A second index, as in another process. `pool.intercept` can delay or fail its query results. */
 async function startIndex() {
   const pool = {
     intercept: (result) => result,
@@ -84,11 +84,11 @@ test('the changes of a failed sync arrive with the next one', async () => {
 
 test('the index reloads after a failover, which can undo changes without listing them', async () => {
   const [ana, ben] = await addNeighbours(2);
-  const { index, pool } = await startIndex();
+  const { index } = await startIndex();
   await server.ctx.pool.query(`
     delete from users where id = '${ben.id}';
     delete from candidate_changes where transaction_id = pg_current_xact_id()`);
   expect(await listCandidateIds(index, ana)).toEqual([ben.id]);
-  pool.intercept = ({ rows }) => ({ rows: [{ ...rows[0], databaseStartTime: 'after the failover' }] });
+  await server.ctx.pool.query('truncate snapshot_epoch');
   expect(await listCandidateIds(index, ana)).toEqual([]);
 });

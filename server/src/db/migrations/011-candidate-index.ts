@@ -90,6 +90,12 @@ end $$;
 
 create trigger record_candidate_change after insert or update or delete on candidates
   for each row execute function record_candidate_change();
+
+-- After a crash or a failover, transaction ids can repeat. Both empty an unlogged table, which starts a new epoch.
+create unlogged table snapshot_epoch (
+  is_only_row boolean primary key default true,
+  epoch uuid not null default gen_random_uuid()
+);
 `;
 
 const CHUNK_SIZE = 256;

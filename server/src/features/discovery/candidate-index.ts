@@ -12,8 +12,8 @@ const QUERY_TIMEOUT_MS = 15_000;
 /** The point in the database's history up to which a grid is current. */
 interface SyncPoint {
   snapshot: string;
-  /** After a failover or a restore, transaction ids can repeat, so snapshots compare only within one run of PostgreSQL. */
-  databaseStartTime: string;
+  /** Snapshots compare only within one epoch. Null after a crash or a failover, until a process starts the next. */
+  epoch: string | null;
 }
 
 interface Changes extends SyncPoint {
@@ -21,9 +21,11 @@ interface Changes extends SyncPoint {
   deletedNumbers: number[];
 }
 
-const SYNC_POINT_SQL = `pg_current_snapshot() as snapshot, pg_postmaster_start_time()::text as "databaseStartTime"`;
-
-const SYNC_POINT_QUERY = { text: `select ${SYNC_POINT_SQL}` };
+const SYNC_POINT_QUERY = {
+  text: `
+    insert into snapshot_epoch default values on conflict (is_only_row) do update set epoch = snapshot_epoch.epoch
+    returning epoch, pg_current_snapshot() as snapshot`,
+};
 
 const PAGE_QUERY = {
   text: `
@@ -36,7 +38,7 @@ const PAGE_QUERY = {
 const CHANGES_QUERY = {
   name: 'load candidate changes',
   text: `
-    select ${SYNC_POINT_SQL},
+    select (select epoch from snapshot_epoch), pg_current_snapshot() as snapshot,
       coalesce(string_agg(record, ''), '') as records,
       coalesce(array_agg(changed_number) filter (where record is null), '{}') as "deletedNumbers"
     from (
@@ -93,7 +95,7 @@ export async function startCandidateIndex({
     const { records, deletedNumbers, ...nextSyncPoint } = await queryRow<Changes>(pool, CHANGES_QUERY, [
       syncPoint.snapshot,
     ]);
-    if (nextSyncPoint.databaseStartTime === syncPoint.databaseStartTime) {
+    if (nextSyncPoint.epoch === syncPoint.epoch) {
       for (const memberNumber of deletedNumbers) grid.deleteRecord(memberNumber);
       for (const record of parseRecords(records)) grid.upsertRecord(record);
       syncPoint = nextSyncPoint;
