@@ -14,7 +14,7 @@ export interface Services extends CoreServices {
   realtime: Realtime;
   reminders: Reminders;
   sharing: Sharing;
-  /** Deletes cached photos and videos. */
+  /** Deletes cached photos and videos, both downloaded and captured on this device. */
   resetMediaCache: () => Promise<void>;
   /** Null while subscriptions are not on sale. */
   billing: Billing | null;

@@ -39,7 +39,7 @@ jest.mock('expo-image-manipulator', () => ({
   ...jest.requireActual('expo-image-manipulator'),
   ImageManipulator: { manipulate: jest.fn() },
 }));
-jest.mock('expo-file-system', () => ({ File: jest.fn() }));
+jest.mock('expo-file-system', () => ({ File: jest.fn(), Paths: { cache: 'file:///cache/' } }));
 jest.mock('expo-video', () => ({ createVideoPlayer: jest.fn() }));
 jest.mock('expo-video-thumbnails', () => ({ getThumbnailAsync: jest.fn() }));
 jest.mock('react-native-compressor', () => ({
@@ -172,6 +172,8 @@ describe('files', () => {
 });
 
 describe('compressor', () => {
+  beforeEach(() => File.mockImplementation((uri) => ({ uri, name: uri, move: jest.fn() })));
+
   const compressVideo = (signal) =>
     deviceCapture.compressVideo(URI, { maxSide: 1280, bitrate: 4_000_000, signal, onProgress: jest.fn() });
 

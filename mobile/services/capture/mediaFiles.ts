@@ -1,10 +1,32 @@
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { createVideoPlayer } from 'expo-video';
 import { getThumbnailAsync } from 'expo-video-thumbnails';
+import { Platform } from 'react-native';
 import type * as Compressor from 'react-native-compressor';
 import type { LocalImage } from '@/utils/localMedia';
 import type { CompressionOptions } from './types';
+
+// Where expo-camera, expo-image-picker, expo-image-manipulator and expo-video-thumbnails write, in `Paths.cache`.
+const OUTPUT_DIRECTORY_NAMES = ['Camera', 'ImagePicker', 'ImageManipulator', 'VideoThumbnails'];
+
+/** Deletes every recorded, picked, resized and compressed file, and every extracted frame. */
+export function deleteCapturedFiles(): void {
+  for (const entry of Paths.cache.list()) {
+    // Compressed clips, including the partial output of a cancelled compression on Android, have no subdirectory.
+    const isCaptured =
+      entry instanceof Directory ? OUTPUT_DIRECTORY_NAMES.includes(entry.name) : entry.extension === '.mp4';
+    if (isCaptured) entry.delete();
+  }
+}
+
+/** On iOS, the compressor writes to the temporary directory, which `deleteCapturedFiles` does not cover. */
+async function moveOutputToCache(outputUri: string, sourceUri: string): Promise<string> {
+  const output = new File(outputUri);
+  // After a failed export, the compressor resolves to its source, which a retry still needs.
+  if (output.name !== new File(sourceUri).name) await output.move(Paths.cache);
+  return output.uri;
+}
 
 export function getFileSize(uri: string): Promise<number | null> {
   const file = new File(uri);
@@ -33,7 +55,7 @@ export async function compressVideo(uri: string, options: CompressionOptions): P
   const { maxSide, bitrate, signal, onProgress } = options;
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- loaded on first use, because Expo Go lacks the native module
   const { Video } = require('react-native-compressor') as typeof Compressor;
-  return Video.compress(
+  const outputUri = await Video.compress(
     uri,
     {
       compressionMethod: 'manual',
@@ -44,6 +66,7 @@ export async function compressVideo(uri: string, options: CompressionOptions): P
     },
     onProgress,
   );
+  return Platform.OS === 'ios' ? moveOutputToCache(outputUri, uri) : outputUri;
 }
 
 export async function resizePhoto({ uri, width, height }: LocalImage, maxSide: number): Promise<string> {
