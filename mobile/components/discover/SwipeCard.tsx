@@ -1,5 +1,5 @@
 import type { SwipeAction, Card } from '@second-take/contract';
-import { memo } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -11,6 +11,7 @@ import Animated, {
 import { useSubmitSwipe } from '@/hooks/discover/useSubmitSwipe';
 import { EXIT_DURATION_MS, useSwipeGesture } from '@/hooks/discover/useSwipeGesture';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import type { PlaybackProgress } from '@/hooks/video/useIntroPlayer';
 import { deckInvalidated } from '@/store/deck/slice';
 import { selectCanLike } from '@/store/deck/swipes';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -75,8 +76,19 @@ export const SwipeCard = memo(function SwipeCard({
   // A drag that starts on a control moves it with the finger, so its release must not count as a press.
   const canPress = () => isTop && isAtRest();
 
+  // A failed intro leaves the whole connection free. It may have failed before this card became the top one.
+  const [hasVideoFailed, setHasVideoFailed] = useState(false);
+  useEffect(() => {
+    if (isTop && hasVideoFailed) onForwardBuffer(card.userId, Infinity);
+  }, [isTop, hasVideoFailed, card.userId, onForwardBuffer]);
+
+  function handleProgress(progress: PlaybackProgress) {
+    setHasVideoFailed(false);
+    if (isTop) onForwardBuffer(card.userId, getForwardBufferSec(progress, card.video?.durationSec ?? 0));
+  }
+
   function handleVideoError() {
-    if (isTop) onForwardBuffer(card.userId, Infinity);
+    setHasVideoFailed(true);
     // The link may have expired, or the member may no longer be visible. A recheck resolves both.
     dispatch(deckInvalidated());
   }
@@ -95,10 +107,7 @@ export const SwipeCard = memo(function SwipeCard({
           actions={<CardActions isFocusable={isTop} canPress={canPress} onSwipe={onSwipe} />}
           canPress={canPress}
           onOpenProfile={() => navigation.navigate('ProfileDetail', { userId: card.userId, from: 'deck' })}
-          onProgress={(progress) => {
-            if (isTop)
-              onForwardBuffer(card.userId, getForwardBufferSec(progress, card.video?.durationSec ?? 0));
-          }}
+          onProgress={handleProgress}
           onVideoError={handleVideoError}
         />
         <SwipeStamp action="like" offsetX={offsetX} cardWidth={cardWidth} />

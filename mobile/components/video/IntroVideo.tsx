@@ -25,8 +25,12 @@ export function IntroVideo({
   const isLandscape = intro.width > intro.height;
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden">
-      <Poster intro={intro} blurRadius={isLandscape ? BACKDROP_BLUR_RADIUS : 0} />
-      {isLandscape && <Poster intro={intro} contentFit="contain" />}
+      <Poster
+        uri={intro.posterUrl}
+        thumbhash={intro.thumbhash}
+        blurRadius={isLandscape ? BACKDROP_BLUR_RADIUS : 0}
+      />
+      {isLandscape && <Poster uri={intro.posterUrl} contentFit="contain" />}
       {shouldLoad && !hasFailed && (
         <VideoSurface
           key={intro.url}

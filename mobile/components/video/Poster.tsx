@@ -1,18 +1,19 @@
 import { Image, type ImageProps } from 'expo-image';
 import { StyleSheet } from 'react-native';
-import type { PlayableIntro } from '@/utils/cards';
 
 interface PosterProps extends Pick<ImageProps, 'contentFit' | 'blurRadius'> {
-  intro: PlayableIntro;
+  uri: string | undefined;
+  /** Shown until `uri` has loaded. Only the bottom layer sets it, because it hides the layers beneath. */
+  thumbhash?: string;
 }
 
-/** Fills its parent with the poster of `intro`, or with its thumbhash while there is none. */
-export function Poster({ intro, contentFit = 'cover', blurRadius }: PosterProps) {
+/** Fills its parent with an intro's poster. */
+export function Poster({ uri, thumbhash, contentFit = 'cover', blurRadius }: PosterProps) {
   return (
     <Image
-      source={intro.posterUrl}
+      source={uri}
       accessibilityLabel=""
-      placeholder={intro.thumbhash ? { thumbhash: intro.thumbhash } : undefined}
+      placeholder={thumbhash ? { thumbhash } : undefined}
       contentFit={contentFit}
       placeholderContentFit={contentFit}
       blurRadius={blurRadius}

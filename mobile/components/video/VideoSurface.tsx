@@ -12,13 +12,13 @@ export interface VideoSurfaceProps extends IntroPlayerOptions {
   playerRef?: Ref<VideoPlayer>;
 }
 
-/** Owns one native player. It is covered until a frame is rendered and, if there is a poster, until playback starts. */
+/** Owns one native player. The poster, if any, covers it until playback has started and a frame is rendered. */
 export function VideoSurface({ intro, contentFit, playerRef, ...options }: VideoSurfaceProps) {
   const { player, isBuffering } = useIntroPlayer(intro, options);
   const [hasFirstFrame, setHasFirstFrame] = useState(false);
   const [hasStarted, setHasStarted] = useState(options.isPlaying);
   if (options.isPlaying && !hasStarted) setHasStarted(true);
-  const isCovered = !hasFirstFrame || (!hasStarted && intro.posterUrl !== undefined);
+  const isCovered = intro.posterUrl !== undefined && !(hasFirstFrame && hasStarted);
   useImperativeHandle(playerRef, () => player, [player]);
 
   return (
@@ -34,7 +34,7 @@ export function VideoSurface({ intro, contentFit, playerRef, ...options }: Video
         onFirstFrameRender={() => setHasFirstFrame(true)}
         style={styles.fill}
       />
-      {isCovered && <Poster intro={intro} contentFit={contentFit} />}
+      {isCovered && <Poster uri={intro.posterUrl} contentFit={contentFit} />}
       {isBuffering && <BufferingIndicator />}
     </>
   );
