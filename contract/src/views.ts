@@ -1,9 +1,13 @@
 import { z } from 'zod';
-import { ByUserId, Instant, pageOf, PageQuery } from './common';
+import { ByUserId, Id, Instant, pageOf, PageQuery } from './common';
 import type { Endpoints } from './endpoint';
 import { Card } from './profiles';
 
-export const ProfileView = z.object({ profile: Card, viewedAt: Instant });
+export const ProfileView = z.object({
+  profile: Card,
+  viewedAt: Instant,
+  matchId: Id.nullable().describe('My active match with this viewer, if any.'),
+});
 export type ProfileView = z.infer<typeof ProfileView>;
 
 export const viewEndpoints = {

@@ -15,6 +15,7 @@ import { buildCard, buildId, buildMatch, buildMe } from '../app-logic/support/bu
 import { buildDate, getIsoTime } from '../app-logic/support/dateBuilders';
 import { createFakeBilling } from '../app-logic/support/fakeBilling';
 import { buildErrorReply } from './support/fakeServer';
+import { renderApp } from './support/renderApp';
 import { renderScreen } from './support/renderScreen';
 
 const DATE_PARAMS = { dateId: buildId(300), matchId: buildId(100) };
@@ -93,6 +94,22 @@ describe('Views and Subscription', () => {
     expect(navigations).toMatchObject([
       { name: 'ProfileDetail', params: { userId: MAYA.userId, from: 'views' } },
     ]);
+  });
+
+  test('a viewer who is a match beyond the loaded pages of Chats has no Like button', async () => {
+    const view = { profile: buildCard(), viewedAt: getIsoTime(-1), matchId: DATE_PARAMS.matchId };
+    const { user } = await renderApp({
+      me: buildMe({ subscription: { plan: 'monthly', status: 'active', expiresAt: getIsoTime(24) } }),
+      handlers: {
+        listViews: { ...buildPage(view), count: 1 },
+        listMatches: { ...buildPage(), unreadTotal: 0 },
+        getProfile: view.profile,
+      },
+    });
+    await user.press(await screen.findByLabelText(/^Views/));
+    await user.press(await findButton(/^Maya, 29/));
+    expect(await findButton('Send a message')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Like' })).toBeNull();
   });
 
   test('without billing, subscriptions are not on sale', async () => {

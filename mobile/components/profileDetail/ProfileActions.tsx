@@ -5,6 +5,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectListedMatches } from '@/store/matches/selectors';
 import { toastShown } from '@/store/toast/slice';
+import { selectListedView } from '@/store/views/api';
 import { isolateBidiText } from '@/utils/text';
 import { SwipeButtons } from './SwipeButtons';
 
@@ -12,7 +13,12 @@ import { SwipeButtons } from './SwipeButtons';
 export function ProfileActions({ card, isFromDeck }: { card: Card; isFromDeck: boolean }) {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const match = useAppSelector(selectListedMatches).find(({ profile }) => profile.userId === card.userId);
+  const listedMatch = useAppSelector(selectListedMatches).find(
+    ({ profile }) => profile.userId === card.userId,
+  );
+  const listedView = useAppSelector((state) => selectListedView(state, card.userId));
+  // An older match may be beyond the loaded pages of Chats.
+  const matchId = listedMatch?.id ?? listedView?.matchId;
 
   function handleSwiped(action: SwipeAction) {
     navigation.goBack();
@@ -22,14 +28,14 @@ export function ProfileActions({ card, isFromDeck }: { card: Card; isFromDeck: b
     dispatch(toastShown(`You ${verb} ${isolateBidiText(card.displayName)}.`, 'success'));
   }
 
-  if (!match) return <SwipeButtons card={card} onSwiped={handleSwiped} />;
+  if (!matchId) return <SwipeButtons card={card} onSwiped={handleSwiped} />;
 
   return (
     <View className="px-5 py-3">
       <Button
         icon="chatbubble"
         label="Send a message"
-        onPress={() => navigation.replace('Chat', { matchId: match.id })}
+        onPress={() => navigation.replace('Chat', { matchId })}
       />
     </View>
   );

@@ -1,6 +1,7 @@
-import { endpoints } from '@second-take/contract';
+import { endpoints, type ProfileView } from '@second-take/contract';
 import { api } from '@/store/api';
 import { definePagedRoute, defineRoute } from '@/store/api/route';
+import type { RootState } from '@/store/types';
 
 // One route has two cache entries, so that a free member's empty page is never rendered as a subscriber's list.
 export const viewsApi = api.injectEndpoints({
@@ -11,3 +12,11 @@ export const viewsApi = api.injectEndpoints({
 });
 
 export const { useGetViewCountQuery, useListViewsInfiniteQuery } = viewsApi;
+
+const selectViewsQuery = viewsApi.endpoints.listViews.select(undefined);
+
+/** The view by `userId`, if it is on a loaded page. */
+export const selectListedView = (state: RootState, userId: string): ProfileView | undefined =>
+  selectViewsQuery(state)
+    .data?.pages.flatMap(({ items }) => items)
+    .find(({ profile }) => profile.userId === userId);

@@ -3,9 +3,9 @@ import { isServerEvent, memberBlocked } from '@/store/events';
 import type { RegisterListeners } from '@/store/types';
 import { viewsApi } from './api';
 
-// After `match.ended` or `deck.stale`, a viewer may no longer be visible.
+// After `match.ended`, `matches.restored` or `deck.stale`, a viewer's visibility or `matchId` may have changed.
 const isViewsInvalidation = (action: unknown) =>
-  isServerEvent('view.new', 'match.ended', 'deck.stale')(action) ||
+  isServerEvent('view.new', 'match.ended', 'matches.restored', 'deck.stale')(action) ||
   (isServerEvent('notice.new')(action) && action.payload.notice.kind === 'views_daily');
 
 export const registerViewsListeners: RegisterListeners = (startListening) => {

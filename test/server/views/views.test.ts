@@ -100,6 +100,22 @@ test.each([
   expect(eventsFor(ana)).not.toContain('notice.new');
 });
 
+test('a viewer who is a match is listed with the match’s id', async () => {
+  const [ana, viewer] = await addMembers(server, 2);
+  await store.subscribe(ana);
+  await view(viewer, ana);
+  const match = await matchUp(ana, viewer);
+  expect((await viewsOf(ana)).items).toMatchObject([{ matchId: match.id }]);
+});
+
+test('a viewer’s match with someone else is not listed', async () => {
+  const [ana, viewer, other] = await addMembers(server, 3);
+  await store.subscribe(ana);
+  await view(viewer, ana);
+  await matchUp(other, viewer);
+  expect((await viewsOf(ana)).items).toMatchObject([{ matchId: null }]);
+});
+
 test('viewers stay listed during grace', async () => {
   const [ana, viewer] = await addMembers(server, 2);
   const now = server.clock.now();

@@ -2,6 +2,7 @@ import type { endpoints, ReplyOf } from '@second-take/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import { readCursor, toPage } from '../../platform/paging';
+import { activeMatchesOf } from '../matches';
 import { loadCards } from '../profiles';
 import { isSubscriber } from '../subscriptions';
 import { countViewers, viewerIsVisible, windowStart } from './count';
@@ -28,14 +29,18 @@ export async function listViews(ctx: Context, userId: string, cursor: string | u
     .limit(sql.lit(PAGE_SIZE + 1))
     .execute();
   const page = toPage(rows, PAGE_SIZE, ({ viewedAt, viewerId }) => ({ at: viewedAt, id: viewerId }));
-  const cards = await loadCards(
-    ctx,
-    userId,
-    page.items.map(({ viewerId }) => viewerId),
-  );
+  const viewerIds = page.items.map(({ viewerId }) => viewerId);
+  const [cards, matches] = await Promise.all([
+    loadCards(ctx, userId, viewerIds),
+    activeMatchesOf(ctx, userId)
+      .select(['id', 'otherId'])
+      .where(sql<boolean>`other_id = any(${viewerIds}::uuid[])`)
+      .execute(),
+  ]);
   const items = page.items.flatMap(({ viewerId, viewedAt }) => {
     const profile = cards.find((card) => card.userId === viewerId);
-    return profile ? { profile, viewedAt: viewedAt.toISOString() } : [];
+    const matchId = matches.find(({ otherId }) => otherId === viewerId)?.id ?? null;
+    return profile ? { profile, viewedAt: viewedAt.toISOString(), matchId } : [];
   });
   return { count, items, nextCursor: page.nextCursor };
 }
