@@ -7,8 +7,12 @@ interface MutualYes {
   matchId: string;
 }
 
+export interface Celebration extends MutualYes {
+  receivedAtMs: number;
+}
+
 interface DatesState {
-  pendingCelebrations: MutualYes[];
+  pendingCelebrations: Celebration[];
   /** Deduplicates a mutual yes, which arrives as a response, a socket event and a notice. */
   receivedDateIds: string[];
 }
@@ -21,12 +25,17 @@ export const datesSlice = createSlice({
   name: 'dates',
   initialState,
   reducers: {
-    mutualYesReceived(state, { payload: { dateId, matchId } }: PayloadAction<MutualYes>) {
-      if (state.receivedDateIds.includes(dateId)) return;
-      state.receivedDateIds.push(dateId);
-      state.pendingCelebrations.push({ dateId, matchId });
+    mutualYesReceived: {
+      prepare: ({ dateId, matchId }: MutualYes) => ({
+        payload: { dateId, matchId, receivedAtMs: Date.now() },
+      }),
+      reducer(state, { payload: celebration }: PayloadAction<Celebration>) {
+        if (state.receivedDateIds.includes(celebration.dateId)) return;
+        state.receivedDateIds.push(celebration.dateId);
+        state.pendingCelebrations.push(celebration);
+      },
     },
-    celebrationShown(state, { payload }: PayloadAction<MutualYes>) {
+    celebrationRemoved(state, { payload }: PayloadAction<MutualYes>) {
       state.pendingCelebrations = state.pendingCelebrations.filter(({ dateId }) => dateId !== payload.dateId);
     },
   },
@@ -40,5 +49,5 @@ export const datesSlice = createSlice({
   selectors: { selectNextCelebration: ({ pendingCelebrations }) => pendingCelebrations[0] },
 });
 
-export const { mutualYesReceived, celebrationShown } = datesSlice.actions;
+export const { mutualYesReceived, celebrationRemoved } = datesSlice.actions;
 export const { selectNextCelebration } = datesSlice.selectors;
