@@ -2,8 +2,10 @@ import { getButton } from '../../support/browser/account';
 import { dragCard, getTopCard } from '../../support/browser/deck';
 import { expect } from '../../support/browser/fixtures';
 import { delayEndpoint, failEndpoint } from '../../support/browser/network';
+import { clipFile } from '../../support/media-fixtures';
 import { addMember } from '../../support/members';
 import { setLikesUsed } from '../../support/swipes';
+import { uploadAndWait } from '../../support/uploads';
 import { MAX_LENGTH_PROFILE, RIGHT_TO_LEFT_PROFILE } from '../edge-case-profiles';
 import type { Scenes } from '../scene-runner';
 
@@ -54,17 +56,26 @@ export default {
     await captureState(page, '20-own-preview');
   },
 
-  async 'long text, landscape video and failures'(harness, captureState) {
+  async 'landscape intro'(harness, captureState) {
+    const theo = await harness.addDemoMember('Theo');
+    const maya = await harness.addDemoMember('Maya');
+    await uploadAndWait(harness.server, maya, await clipFile(16, '640x360'), { kind: 'video' });
+    const page = await harness.openApp(theo);
+    await expect(getTopCard(page, 'Maya')).toBeVisible();
+    await captureState(page, '21-landscape-card');
+
+    await getTopCard(page, 'Maya').click();
+    await expect(getButton(page, 'Pause intro')).toBeVisible();
+    await captureState(page, '22-landscape-profile');
+  },
+
+  async 'long text and failures'(harness, captureState) {
     const viewer = await addMember(harness.server, { interests: MAX_LENGTH_PROFILE.interests });
     const longest = await harness.addDemoMember('Maya', MAX_LENGTH_PROFILE);
     const rightToLeft = await harness.addDemoMember('Noor', RIGHT_TO_LEFT_PROFILE);
     const updateMedia = (id, values) =>
       harness.server.db.updateTable('media').set(values).where('id', '=', id).execute();
-    await updateMedia(longest.videoId, {
-      caption: MAX_LENGTH_PROFILE.bio.slice(0, 200),
-      width: 1280,
-      height: 720,
-    });
+    await updateMedia(longest.videoId, { caption: MAX_LENGTH_PROFILE.bio.slice(0, 200) });
     await updateMedia(rightToLeft.videoId, { storageKey: viewer.id });
     const page = await harness.openApp(viewer, { reducedMotion: 'reduce' });
     await expect(getButton(page, 'Tap to play')).toBeVisible();
