@@ -43,6 +43,13 @@ export const PALETTES = { dark, light };
 export type Scheme = keyof typeof PALETTES;
 export type ColorName = keyof typeof dark;
 
+/** Gradients that darken the bottom of a photo or video, behind white text and controls. */
+export const SCRIM_COLORS = {
+  linear: [`${dark.black}00`, `${dark.black}D9`],
+  card: [`${dark.black}00`, `${dark.black}99`, `${dark.black}E6`],
+  tile: [`${dark.black}00`, `${dark.black}A6`, `${dark.black}D9`],
+} as const;
+
 /** Backgrounds of the locked tiles in Views, the same in both themes. */
 export const LOCKED_TILE_GRADIENTS = [
   ['#FF9966', '#C2366B'],

@@ -18,6 +18,9 @@ export interface PlayableIntro extends Omit<Intro, 'id' | 'posterUrl' | 'thumbha
   range?: TrimRange;
 }
 
+/** The fields needed to render a photo, which a card's `Photo` and my own `Media` both have. */
+export type PhotoSummary = Pick<Media, 'url' | 'thumbhash' | 'focus'>;
+
 export type PlayableCard = Omit<Card, 'video'> & { video: PlayableIntro | null };
 
 /** Null until `media` has been processed. */

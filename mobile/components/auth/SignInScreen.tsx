@@ -3,6 +3,7 @@ import { FormFooter } from '@/components/forms/FormFooter';
 import { Button, FormTextField, StepFrame, TextLink } from '@/components/ui';
 import type { ScreenProps } from '@/constants/routes';
 import { useSignInForm } from '@/hooks/account/useSignInForm';
+import { EmailField } from './EmailField';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { form, control, submit, busy, error, sendCode, isSendingCode } = useSignInForm();
@@ -12,15 +13,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       help="Sign in with your password, or with a code that we e-mail you."
       footer={<FormFooter label="Sign in" busy={busy} error={error} onSubmit={submit} />}
     >
-      <FormTextField
-        control={control}
-        name="email"
-        label="E-mail"
-        kind="email"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
+      <EmailField control={control} name="email" onSubmitEditing={() => form.setFocus('password')} />
       <FormTextField
         control={control}
         name="password"

@@ -3,8 +3,9 @@ import { View } from 'react-native';
 import type { z } from 'zod';
 import { FormFooter } from '@/components/forms/FormFooter';
 import { LegalLinks } from '@/components/legal/LegalLinks';
-import { FormTextField, StepFrame } from '@/components/ui';
+import { StepFrame } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { EmailField } from './EmailField';
 import { NewPasswordField } from './NewPasswordField';
 
 const credentialsSchema = endpoints.signUp.body.omit({ dob: true });
@@ -29,15 +30,7 @@ export function SignUpForm({ title, help, submitLabel, initialEmail, onSubmit }:
       help={help}
       footer={<FormFooter label={submitLabel} busy={busy} error={error} onSubmit={submit} />}
     >
-      <FormTextField
-        control={control}
-        name="email"
-        label="E-mail"
-        kind="email"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
+      <EmailField control={control} name="email" onSubmitEditing={() => form.setFocus('password')} />
       <NewPasswordField control={control} name="password" label="Password" onSubmitEditing={submit} />
       <View className="-mb-6 grow justify-end">
         <LegalLinks caption="By joining, you agree to our rules and terms." />

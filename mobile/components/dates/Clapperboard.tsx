@@ -1,4 +1,3 @@
-import type { Media } from '@second-take/contract';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import Animated, {
@@ -15,11 +14,10 @@ import { Icon, Photo, Text } from '@/components/ui';
 import { useTheme } from '@/context/theme';
 import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
+import type { PhotoSummary } from '@/utils/cards';
 
 const STRIPE_OFFSETS = [6, 26, 46, 66, 86];
 const ARM_DEGREES = { resting: -9, raised: -20, closed: 0 };
-
-type SlatePhoto = Pick<Media, 'url' | 'thumbhash' | 'focus'> | undefined;
 
 function StripedBar({ slant }: { slant: number }) {
   const { colors } = useTheme();
@@ -61,7 +59,7 @@ function ClapperArm() {
   );
 }
 
-function Portrait({ photo }: { photo: SlatePhoto }) {
+function Portrait({ photo }: { photo?: PhotoSummary }) {
   return (
     <Photo
       uri={photo?.url}
@@ -75,8 +73,8 @@ function Portrait({ photo }: { photo: SlatePhoto }) {
 }
 
 interface ClapperboardProps {
-  myPhoto: SlatePhoto;
-  theirPhoto: SlatePhoto;
+  myPhoto?: PhotoSummary;
+  theirPhoto?: PhotoSummary;
 }
 
 /** A film slate for "take 2" with both members' photos. It claps once, unless motion is reduced. */

@@ -5,7 +5,7 @@ import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { Pill, Touchable } from '@/components/ui';
 import { Caption } from '@/components/video/Caption';
 import { IntroVideo } from '@/components/video/IntroVideo';
-import { PALETTES } from '@/constants/colors';
+import { SCRIM_COLORS } from '@/constants/colors';
 import { ThemeScope } from '@/context/theme';
 import { PROGRESS_INTERVAL_SEC, type PlaybackProgress } from '@/hooks/video/useIntroPlayer';
 import { usePlaybackState } from '@/hooks/video/usePlaybackState';
@@ -15,8 +15,6 @@ import { CardPlaybackControls } from './CardPlaybackControls';
 import { CardSummary } from './CardSummary';
 import { ProgressLine } from './ProgressLine';
 
-const { black } = PALETTES.dark;
-const SCRIM_COLORS = [`${black}00`, `${black}99`, `${black}E6`] as const;
 const PROGRESS_TIMING = { duration: PROGRESS_INTERVAL_SEC * 1000, easing: Easing.linear };
 
 export interface CardFaceProps {
@@ -87,7 +85,7 @@ export function CardFace({
           }}
         />
       )}
-      <LinearGradient colors={SCRIM_COLORS} style={styles.scrim} />
+      <LinearGradient colors={SCRIM_COLORS.card} style={styles.scrim} />
       <CardPlaybackControls playback={playback} isFocusable={isActive} canPress={canPress} />
       {!playback.hasFailed && <ProgressLine progress={progress} />}
 

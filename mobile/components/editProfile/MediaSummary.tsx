@@ -3,13 +3,11 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { IntroStatusBar } from '@/components/intro/IntroStatusBar';
 import { Icon, Photo, Text, Touchable } from '@/components/ui';
-import { PALETTES } from '@/constants/colors';
+import { SCRIM_COLORS } from '@/constants/colors';
 import { ThemeScope } from '@/context/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useMe } from '@/hooks/useMe';
 import { formatCount } from '@/utils/text';
-
-const SCRIM_COLORS = [`${PALETTES.dark.black}00`, `${PALETTES.dark.black}D9`] as const;
 
 interface MediaTileProps {
   title: string;
@@ -27,7 +25,7 @@ function MediaTile({ title, detail, media, onPress }: MediaTileProps) {
         focus={media?.focus}
         className="aspect-[3/4] w-full justify-end rounded-group"
       >
-        <LinearGradient colors={SCRIM_COLORS} locations={[0.45, 1]} style={StyleSheet.absoluteFill} />
+        <LinearGradient colors={SCRIM_COLORS.linear} locations={[0.45, 1]} style={StyleSheet.absoluteFill} />
         <View className="flex-row items-end gap-1 p-3">
           <View className="flex-1">
             <Text variant="strong" maxFontSizeMultiplier={1.3}>

@@ -4,7 +4,7 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, EmptyState, IconButton, InlineNotice, Text } from '@/components/ui';
-import { PALETTES } from '@/constants/colors';
+import { SCRIM_COLORS } from '@/constants/colors';
 import { useServices } from '@/context/services';
 import { useRecorder, type RecorderState } from '@/hooks/profile/useRecorder';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -16,7 +16,6 @@ import { RecordButton } from './RecordButton';
 
 const { min: MIN_SEC, max: MAX_SEC } = LIMITS.introSeconds;
 const LONG_ENOUGH_HINT = 'That’s long enough. Stop when you like.';
-const SCRIM_COLORS = [`${PALETTES.dark.black}00`, `${PALETTES.dark.black}D9`] as const;
 
 function getHint(state: RecorderState): string {
   switch (state.status) {
@@ -73,7 +72,7 @@ export function Viewfinder({ prompt, onShufflePrompt, onRecorded, onClose }: Vie
         onReady={() => setCameraStatus('ready')}
         onError={() => setCameraStatus('failed')}
       />
-      <LinearGradient colors={SCRIM_COLORS} style={styles.scrim} />
+      <LinearGradient colors={SCRIM_COLORS.linear} style={styles.scrim} />
       <View
         className="flex-1 gap-4 px-4"
         style={{ paddingTop: insets.top + 10, paddingBottom: insets.bottom + 28 }}

@@ -1,4 +1,3 @@
-import type { Media } from '@second-take/contract';
 import { useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, {
@@ -10,14 +9,13 @@ import Animated, {
 import { Icon, Photo } from '@/components/ui';
 import { MAX_CONTENT_WIDTH } from '@/constants/layout';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
+import type { PhotoSummary } from '@/utils/cards';
 
 const PHOTO_ASPECT_RATIO = 0.7;
 const ENTER_SPRING = { duration: 700, dampingRatio: 0.6 };
 
-type PairPhoto = Pick<Media, 'url' | 'thumbhash' | 'focus'> | undefined;
-
 interface TiltedPhotoProps {
-  photo: PairPhoto;
+  photo?: PhotoSummary;
   width: number;
   /** -1 tilts the photo to the left, 1 to the right. */
   direction: -1 | 1;
@@ -49,7 +47,7 @@ function TiltedPhoto({ photo, width, direction, progress }: TiltedPhotoProps) {
 }
 
 /** Two photos that fan out around a heart. */
-export function PhotoPair({ myPhoto, theirPhoto }: { myPhoto: PairPhoto; theirPhoto: PairPhoto }) {
+export function PhotoPair({ myPhoto, theirPhoto }: { myPhoto?: PhotoSummary; theirPhoto?: PhotoSummary }) {
   const { width, height } = useWindowDimensions();
   const photoWidth = Math.min(Math.min(width, MAX_CONTENT_WIDTH) * 0.44, height * 0.2);
   const isMotionReduced = useReducedMotion();

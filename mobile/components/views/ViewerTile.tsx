@@ -2,10 +2,9 @@ import type { ProfileView } from '@second-take/contract';
 import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 import { Photo, Text, Touchable } from '@/components/ui';
+import { SCRIM_COLORS } from '@/constants/colors';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { formatDay, formatTime } from '@/utils/time';
-
-const SCRIM_COLORS = ['rgba(0,0,0,0)', 'rgba(0,0,0,0.65)', 'rgba(0,0,0,0.85)'] as const;
 
 export function ViewerTile({ view: { profile, viewedAt }, now }: { view: ProfileView; now: Date }) {
   const navigation = useAppNavigation();
@@ -24,7 +23,7 @@ export function ViewerTile({ view: { profile, viewedAt }, now }: { view: Profile
         focus={photo?.focus}
         className="flex-1 justify-end rounded-group"
       >
-        <LinearGradient colors={SCRIM_COLORS}>
+        <LinearGradient colors={SCRIM_COLORS.tile}>
           <View className="px-3.5 pb-3 pt-8">
             <View className="flex-row gap-1.5">
               <Text variant="strong" tone="white" numberOfLines={1} className="shrink">
