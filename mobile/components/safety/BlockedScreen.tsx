@@ -5,7 +5,7 @@ import { Avatar, Button, Confirmation, EmptyState, Header, Row, Screen, Sheet, T
 import { useUnblockMember } from '@/hooks/safety/useUnblockMember';
 import { useNow } from '@/hooks/useNow';
 import { useListBlocksInfiniteQuery } from '@/store/safety/api';
-import { DELETED_MEMBER_LABEL, formatMemberName } from '@/utils/memberName';
+import { formatMemberName } from '@/utils/memberName';
 import { formatDate } from '@/utils/time';
 
 function UnblockConfirmation({ member, onClose }: { member: BlockedMember; onClose: () => void }) {
@@ -50,7 +50,7 @@ export function BlockedScreen() {
         renderRow={(member) => (
           <Row
             leading={<Avatar photo={undefined} size={40} />}
-            label={member.displayName ?? DELETED_MEMBER_LABEL}
+            label={member.displayName ?? 'Name unavailable'}
             detail={`Blocked ${formatDate(member.createdAt, now)}`}
             trailing={
               <Button
