@@ -33,12 +33,12 @@ export function setMediaHidden(ctx: Context, mediaIds: string[], hidden: boolean
   });
 }
 
-/** The files are purged as soon as the transaction commits, except those that a report refers to. */
-export function removeAllMedia(ctx: Context, userId: string): Promise<void> {
-  return inTransaction(ctx, async (tx) => {
-    await lockProfile(tx, userId);
-    await removeRows(tx, await mediaOf(tx, userId).execute());
-  });
+/**
+ * The files are purged as soon as the transaction commits, except those that a report refers to. The caller holds
+ * the profile's lock.
+ */
+export async function removeAllMedia(tx: Context, userId: string): Promise<void> {
+  await removeRows(tx, await mediaOf(tx, userId).execute());
 }
 
 /** For someone whom the face check cannot see. False when they have no photo. */

@@ -7,7 +7,7 @@ import { describeMe } from '../me';
 import { EXPORT_QUERIES, type ExportRow } from './export-queries';
 
 /** Rows of all lists together. One reply with a long history would block the process, and every socket on it. */
-export const EXPORT_PAGE_SIZE = 1000;
+export const EXPORT_PAGE_SIZE = 500;
 
 /** A key's `rank` is the index of its list. */
 const getListStart = (rank: number): CursorKey => ({
