@@ -22,40 +22,48 @@ export const RECONCILE_QUEUE: Queue = {
 
 const ReconcilePayload = z.object({ userId: z.string() });
 
-/** Reads the status under the profile's lock, so that repeated and late jobs all reach the same result. */
-async function applyAccountStatus(tx: Context, userId: string): Promise<void> {
-  const account = await tx.db
-    .selectFrom('users')
-    .select('status')
-    .where('id', '=', userId)
-    .executeTakeFirst();
-  if (account?.status !== 'suspended' && account?.status !== 'deleted') return restoreMatches(tx, userId);
-  await lockMatchesOf(tx, userId);
-  await endMatches(tx, involves(userId), account.status === 'deleted' ? 'unmatched' : 'suspended');
-  if (account.status === 'deleted') await forgetNoticesAbout(tx, userId);
+interface Account {
+  id: string;
+  status: 'active' | 'paused' | 'suspended' | 'deleted';
+}
+
+const isEnabled = ({ status }: Account) => status === 'active' || status === 'paused';
+
+async function applyAccountStatus(tx: Context, account: Account): Promise<void> {
+  if (isEnabled(account)) return restoreMatches(tx, account.id);
+  await lockMatchesOf(tx, account.id);
+  await endMatches(tx, involves(account.id), account.status === 'deleted' ? 'unmatched' : 'suspended');
+  if (account.status === 'deleted') await forgetNoticesAbout(tx, account.id);
 }
 
 /**
- * Ends, suspends or restores the matches of `userId` after a change of the account's status. The caller holds
+ * Ends, suspends or restores the matches of `account` after a change of its status. The caller holds
  * the profile's lock. Until a job has run, a disabled account's matches can still be stored as active, so
  * readers check the account as well.
  */
-export async function reconcileMatches(tx: Context, userId: string): Promise<void> {
-  const openMatches = await tx.db
+export async function reconcileMatches(tx: Context, account: Account): Promise<void> {
+  const affectedMatches = await tx.db
     .selectFrom('matchSides')
     .select('id')
-    .where('userId', '=', userId)
-    .where('status', 'in', ['active', 'suspended'])
+    .where('userId', '=', account.id)
+    .where('status', 'in', isEnabled(account) ? ['suspended'] : ['active', 'suspended'])
     .limit(MAX_INLINE_MATCHES + 1)
     .execute();
-  if (openMatches.length > MAX_INLINE_MATCHES) await tx.jobs.enqueue(tx, RECONCILE_QUEUE, { userId });
-  else await applyAccountStatus(tx, userId);
+  if (affectedMatches.length > MAX_INLINE_MATCHES)
+    await tx.jobs.enqueue(tx, RECONCILE_QUEUE, { userId: account.id });
+  else await applyAccountStatus(tx, account);
 }
 
+/** Reads the current status under the profile's lock, so that repeated and late jobs all reach the same result. */
 export function runReconcileJob(ctx: Context, job: PgBoss.Job): Promise<void> {
   const { userId } = ReconcilePayload.parse(job.data);
   return inTransaction(ctx, async (tx) => {
     await lockProfile(tx, userId);
-    await applyAccountStatus(tx, userId);
+    const account = await tx.db
+      .selectFrom('users')
+      .select(['id', 'status'])
+      .where('id', '=', userId)
+      .executeTakeFirst();
+    if (account) await applyAccountStatus(tx, account);
   });
 }

@@ -16,10 +16,10 @@ export async function setSuspension(tx: Context, userId: string, reason: ReportR
     .set({ suspensionReason: reason })
     .where('id', '=', userId)
     .where('deletedAt', 'is', null)
-    .returning('id')
+    .returning(['id', 'status'])
     .executeTakeFirst();
   if (!account) return;
-  await reconcileMatches(tx, userId);
+  await reconcileMatches(tx, account);
   tx.signal({ type: 'disconnect', userId });
 }
 

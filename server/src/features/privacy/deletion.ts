@@ -30,7 +30,7 @@ export function deleteAccount(ctx: Context, userId: string): Promise<void> {
       .set({ deletedAt: tx.clock.now(), email: null, passwordHash: null })
       .where('id', '=', userId)
       .where('deletedAt', 'is', null)
-      .returning('suspensionReason')
+      .returning(['id', 'status', 'suspensionReason'])
       .executeTakeFirst();
     if (!account) return;
 
@@ -43,7 +43,7 @@ export function deleteAccount(ctx: Context, userId: string): Promise<void> {
     await db.deleteFrom('subscriptions').where('userId', '=', userId).execute();
     await noteDeparture(tx, userId, email, account.suspensionReason !== null);
     await endSignIns(tx, userId);
-    await reconcileMatches(tx, userId);
+    await reconcileMatches(tx, account);
     await removeAllMedia(tx, userId);
   });
 }
