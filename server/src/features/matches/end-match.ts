@@ -14,25 +14,17 @@ export async function endMatches(
   which: Expression<boolean>,
   status: 'unmatched' | 'blocked' | 'suspended',
 ): Promise<void> {
-  const open = await db
-    .selectFrom('matches')
-    .select(['id', 'userA', 'userB', 'endedAt'])
-    .where(which)
-    .where('status', 'in', ['active', 'suspended'])
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-  await db
-    .updateTable('matches')
-    .set({
-      status,
-      endedAt: sql`coalesce(ended_at, ${clock.now()})`,
-      namesAtEnd: sql`coalesce(names_at_end, get_display_names(user_a, user_b))`,
-    })
-    .where(sql<boolean>`id = any(${open.map(({ id }) => id)})`)
-    .execute();
-  for (const { id, userA, userB, endedAt } of open) {
-    if (!endedAt) signal({ type: 'event', to: [userA, userB], event: { type: 'match.ended', matchId: id } });
+  const { rows } = await sql<{ id: string; userA: string; userB: string; wasActive: boolean }>`
+    update matches set status = ${status}, ended_at = coalesce(ended_at, ${clock.now()}),
+      names_at_end = coalesce(names_at_end, get_display_names(user_a, user_b))
+    from (
+      select id as locked_id, status = 'active' as was_active from matches
+      where ${which} and status in ('active', 'suspended') order by id for no key update
+    ) locked
+    where id = locked_id
+    returning id, user_a, user_b, was_active`.execute(db);
+  for (const { id, userA, userB, wasActive } of rows) {
+    if (wasActive) signal({ type: 'event', to: [userA, userB], event: { type: 'match.ended', matchId: id } });
   }
 }
 

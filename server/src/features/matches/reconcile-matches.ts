@@ -1,5 +1,5 @@
+import { ByUserId } from '@second-take/contract';
 import type PgBoss from 'pg-boss';
-import { z } from 'zod';
 import { type Context, inTransaction } from '../../platform/context';
 import type { Queue } from '../../platform/jobs';
 import { forgetNoticesAbout } from '../notices';
@@ -19,8 +19,6 @@ export const RECONCILE_QUEUE: Queue = {
   retryDelay: 1,
   retryBackoff: true,
 };
-
-const ReconcilePayload = z.object({ userId: z.string() });
 
 interface Account {
   id: string;
@@ -56,7 +54,7 @@ export async function reconcileMatches(tx: Context, account: Account): Promise<v
 
 /** Reads the current status under the profile's lock, so that repeated and late jobs all reach the same result. */
 export function runReconcileJob(ctx: Context, job: PgBoss.Job): Promise<void> {
-  const { userId } = ReconcilePayload.parse(job.data);
+  const { userId } = ByUserId.parse(job.data);
   return inTransaction(ctx, async (tx) => {
     await lockProfile(tx, userId);
     const account = await tx.db
