@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 import { type Context, inTransaction } from '../../platform/context';
-import { lockProfile } from '../visibility';
 import { publishing } from './arrange';
 import { isPublished, keptMedia, mediaOf, removeRows } from './rows';
 
